@@ -1,0 +1,121 @@
+// A saved cart is a list of items, `{ productId, qty, addedAt, seen }`. `seen` holds the price parts
+// that the buyer last saw for the item, so that a later change can be pointed out until dismissed.
+import { billTotals, FREE_DELIVERY_PAISE, lineAmounts } from './gst.js';
+import { formatRupees, formatRupeesShort, sumOf } from './money.js';
+import { liveSections, offersFor, priceParts } from './offers.js';
+import { slabPrice } from './products.js';
+import { formatParts, quantityViolation } from './quantities.js';
+import { iso } from './time.js';
+
+export const MINIMUM_ORDER_PAISE = 1000_00;
+export const MAX_CART_LINES = 500;
+
+function priceNotice(product, seen, offers) {
+  const parts = priceParts(product, sumOf(seen, 'qty'), offers);
+  const same = (part, index) =>
+    part.qty === parts[index]?.qty && part.unitPricePaise === parts[index].unitPricePaise;
+  if (seen.every(same)) return null;
+  const offerQty = (list, id) => list.find((part) => part.offerSectionId === id)?.qty ?? 0;
+  const cost = (list) => list.reduce((sum, part) => sum + part.qty * part.unitPricePaise, 0);
+  const ended =
+    cost(parts) > cost(seen) &&
+    seen.some(({ offerSectionId: id, qty }) => id && offerQty(parts, id) < qty);
+  const words = (list) =>
+    list.length > 1 ? formatParts(list) : `${formatRupees(list[0].unitPricePaise)} each`;
+  return {
+    code: ended ? 'offer_ended' : 'price_changed',
+    message: `${ended ? 'The offer has ended or run out' : 'The price has changed'}: was ${words(seen)}, now ${words(parts)}.`,
+    productId: product.id,
+  };
+}
+
+/** One item's `{ lines, violation, notice }`. An archived product has no lines, so it is not billed. */
+export function priceItem({ qty, seen }, product, offers, sameState) {
+  const violation = quantityViolation(product, qty, offers);
+  if (!product.active) return { lines: [], violation, notice: null };
+  const normalPaise = slabPrice(product, qty);
+  const lines = priceParts(product, qty, offers).map((part) => {
+    const line = {
+      productId: product.id,
+      brandId: product.brandId,
+      sku: product.sku,
+      name: product.name,
+      hsn: product.hsn,
+      unit: product.unit,
+      packSize: product.packSize,
+      gstRatePct: product.gstRatePct,
+      ...part,
+      savedPaise: (normalPaise - part.unitPricePaise) * part.qty,
+    };
+    return Object.assign(line, lineAmounts(line, sameState));
+  });
+  return { lines, violation, notice: seen ? priceNotice(product, seen, offers) : null };
+}
+
+/** What is still to add, before tax, to reach the minimum order and free delivery. */
+export const cartProgress = (subtotalPaise) => ({
+  toMinimumPaise: Math.max(0, MINIMUM_ORDER_PAISE - subtotalPaise),
+  toFreeDeliveryPaise: Math.max(0, FREE_DELIVERY_PAISE - subtotalPaise),
+});
+
+/** The priced cart from results of `priceItem`, which a caller may keep between edits. */
+export function totalCart(pricedItems, sameState) {
+  const lines = pricedItems.flatMap((item) => item.lines);
+  const totals = billTotals(lines, sameState);
+  const violations = pricedItems.map((item) => item.violation).filter(Boolean);
+  const { toMinimumPaise } = cartProgress(totals.subtotalPaise);
+  if (toMinimumPaise > 0) {
+    violations.push({
+      code: 'minimum_order',
+      message: `The minimum order is ${formatRupeesShort(MINIMUM_ORDER_PAISE)} before tax. Add ${formatRupees(toMinimumPaise)} more.`,
+    });
+  }
+  const notices = pricedItems.map((item) => item.notice).filter(Boolean);
+  return { lines, ...totals, savedPaise: sumOf(lines, 'savedPaise'), violations, notices };
+}
+
+/** Prices saved items. `market` is `{ productOf(id), sections, now, sameState }`. */
+export function priceCart(items, { productOf, sections, now, sameState }) {
+  const live = liveSections(sections, now);
+  return totalCart(
+    items.map((item) =>
+      priceItem(item, productOf(item.productId), offersFor(item.productId, live), sameState),
+    ),
+    sameState,
+  );
+}
+
+/**
+ * The items after an edit. `lines` set quantities (0 removes), `replace` drops the items not named,
+ * and `dismiss` lists products whose notice has been read. A line may say what its buyer had `seen`,
+ * for an edit made before it could be sent; that only ever leads to a notice, never to a price.
+ */
+export function editCart(items, { lines = [], replace = false, dismiss = [] }, market) {
+  const live = liveSections(market.sections, market.now);
+  const partsNow = (productId, qty) =>
+    priceParts(market.productOf(productId), qty, offersFor(productId, live));
+  const hasNotice = ({ productId, seen }) =>
+    priceNotice(market.productOf(productId), seen, offersFor(productId, live));
+
+  const named = new Set(lines.map((line) => line.productId));
+  const kept = replace ? items.filter((item) => named.has(item.productId)) : items;
+  const edited = new Map(kept.map((item) => [item.productId, item]));
+  const addedAt = iso(market.now);
+  for (const { productId, qty, seen } of lines) {
+    const before = edited.get(productId);
+    if (qty === 0) edited.delete(productId);
+    else {
+      edited.set(productId, {
+        productId,
+        qty,
+        addedAt: before?.addedAt ?? addedAt,
+        seen: before && hasNotice(before) ? before.seen : (seen ?? partsNow(productId, qty)),
+      });
+    }
+  }
+  for (const productId of dismiss) {
+    const item = edited.get(productId);
+    if (item) edited.set(productId, { ...item, seen: partsNow(productId, item.qty) });
+  }
+  return [...edited.values()];
+}

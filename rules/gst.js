@@ -1,0 +1,80 @@
+import { apportion, share, sumOf } from './money.js';
+
+export const GST_RATES = [0, 5, 12, 18, 28];
+export const DELIVERY_PAISE = 150_00;
+export const FREE_DELIVERY_PAISE = 5000_00;
+
+function splitTax(amountPaise, gstRatePct, base, sameState) {
+  const half = sameState ? share(amountPaise, gstRatePct, 2 * base) : 0;
+  const igstPaise = sameState ? 0 : share(amountPaise, gstRatePct, base);
+  return { cgstPaise: half, sgstPaise: half, igstPaise };
+}
+
+export const taxOf = (amounts) => amounts.cgstPaise + amounts.sgstPaise + amounts.igstPaise;
+
+export const taxOfAll = (rows) => rows.reduce((sum, row) => sum + taxOf(row), 0);
+
+/** The taxable value and tax of `{ qty, unitPricePaise, gstRatePct }`. */
+export function lineAmounts({ qty, unitPricePaise, gstRatePct }, sameState) {
+  const taxablePaise = qty * unitPricePaise;
+  return { taxablePaise, ...splitTax(taxablePaise, gstRatePct, 100, sameState) };
+}
+
+const AMOUNTS = ['taxablePaise', 'cgstPaise', 'sgstPaise', 'igstPaise'];
+
+function summarise(rows, headOf) {
+  const groups = new Map();
+  for (const row of rows) {
+    const head = headOf(row);
+    const key = `${head.hsn}|${head.gstRatePct}`;
+    if (!groups.has(key)) groups.set(key, head);
+    const group = groups.get(key);
+    for (const field of AMOUNTS) group[field] = (group[field] ?? 0) + row[field];
+  }
+  return [...groups.values()].sort((a, b) =>
+    a.hsn === b.hsn ? a.gstRatePct - b.gstRatePct : a.hsn < b.hsn ? -1 : 1,
+  );
+}
+
+/** Lines or delivery shares added up by HSN and rate, in that order. */
+export const taxByHsn = (rows) => summarise(rows, ({ hsn, gstRatePct }) => ({ hsn, gstRatePct }));
+
+export const taxByRate = (rows) => summarise(rows, ({ gstRatePct }) => ({ gstRatePct }));
+
+/** The charge includes its tax, at the rates of the goods it carries. */
+function taxInsideDelivery(lines, sameState) {
+  const groups = taxByHsn(lines);
+  const shares = apportion(
+    DELIVERY_PAISE,
+    groups.map((group) => group.taxablePaise),
+  );
+  return groups.map(({ hsn, gstRatePct }, index) => {
+    const tax = splitTax(shares[index], gstRatePct, 100 + gstRatePct, sameState);
+    return { hsn, gstRatePct, taxablePaise: shares[index] - taxOf(tax), ...tax };
+  });
+}
+
+/** The amounts of a cart or order with these taxed lines. The three tax fields cover goods alone. */
+export function billTotals(lines, sameState) {
+  const subtotalPaise = sumOf(lines, 'taxablePaise');
+  const charged = lines.length > 0 && subtotalPaise < FREE_DELIVERY_PAISE;
+  const deliveryPaise = charged ? DELIVERY_PAISE : 0;
+  return {
+    subtotalPaise,
+    cgstPaise: sumOf(lines, 'cgstPaise'),
+    sgstPaise: sumOf(lines, 'sgstPaise'),
+    igstPaise: sumOf(lines, 'igstPaise'),
+    deliveryPaise,
+    deliveryTax: charged ? taxInsideDelivery(lines, sameState) : [],
+    totalPaise: subtotalPaise + taxOfAll(lines) + deliveryPaise,
+  };
+}
+
+/** The same goods and prices, taxed at `rateOf(line)`. */
+export function retax(lines, rateOf, sameState) {
+  const taxed = lines.map((line) => {
+    const rated = { ...line, gstRatePct: rateOf(line) };
+    return { ...rated, ...lineAmounts(rated, sameState) };
+  });
+  return { lines: taxed, ...billTotals(taxed, sameState) };
+}

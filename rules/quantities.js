@@ -1,0 +1,84 @@
+import { formatCount, formatRupeesShort } from './money.js';
+import { priceParts } from './offers.js';
+import { minimumQty, sellableQty, sortedSlabs, wholePacks } from './products.js';
+
+export const MAX_QTY = 10_00_000;
+
+const plural = (count, noun) => `${formatCount(count)} ${noun}${count === 1 ? '' : 's'}`;
+
+/** "30 pcs" */
+export const formatUnits = ({ unit }, qty) =>
+  unit === 'PCS' ? plural(qty, 'pc') : `${formatCount(qty)} ${unit.toLowerCase()}`;
+
+export const formatPacks = (packs) => plural(packs, 'pack');
+
+/** "3 packs (30 pcs)", or the units alone when they are not packed. */
+export const formatQty = (product, qty) =>
+  product.packSize === 1 || qty % product.packSize
+    ? formatUnits(product, qty)
+    : `${formatPacks(qty / product.packSize)} (${formatUnits(product, qty)})`;
+
+/** "10 at ₹1 + 40 at ₹8.50" */
+export const formatParts = (parts) =>
+  parts
+    .map((part) => `${formatCount(part.qty)} at ${formatRupeesShort(part.unitPricePaise)}`)
+    .join(' + ');
+
+/** A quantity priced wholly at ₹1 is exempt from the product's minimum. */
+const meetsMinimum = (product, qty, offers) =>
+  qty >= product.minOrderQty ||
+  priceParts(product, qty, offers).every((part) => part.offerKind === 'one_rupee');
+
+/** A typed quantity, raised to whole packs and to the minimum. Zero stays zero. */
+export function snapQty(product, typed, offers) {
+  const qty = Math.min(
+    wholePacks(product, Math.max(0, typed)),
+    MAX_QTY - (MAX_QTY % product.packSize),
+  );
+  return meetsMinimum(product, qty, offers) ? qty : minimumQty(product);
+}
+
+export const stepUp = (product, qty, offers) => snapQty(product, qty + 1, offers);
+
+export function stepDown(product, qty, offers) {
+  const lower = Math.max(0, wholePacks(product, qty) - product.packSize);
+  if (meetsMinimum(product, lower, offers)) return lower;
+  return priceParts(product, lower, offers)
+    .filter((part) => part.offerKind === 'one_rupee')
+    .reduce((sum, part) => sum + part.qty, 0);
+}
+
+/** The most that the stock allows as a valid quantity, perhaps zero. */
+export const mostAvailable = (product, offers) =>
+  stepDown(product, sellableQty(product) + product.packSize, offers);
+
+/** The nearest slab in stock that would lower the price of the last unit: `{ addQty, qty, unitPricePaise }`. */
+export function nextSlab(product, qty, offers) {
+  const paying = priceParts(product, Math.max(qty, 1), offers).at(-1);
+  const payingPaise = paying.offerKind === 'one_rupee' ? Infinity : paying.unitPricePaise;
+  for (const slab of sortedSlabs(product.slabs)) {
+    const target = Math.max(wholePacks(product, slab.minQty), minimumQty(product));
+    if (slab.minQty > qty && target <= product.stock && slab.unitPricePaise < payingPaise) {
+      const { unitPricePaise } = priceParts(product, target, offers).at(-1);
+      return { addQty: target - qty, qty: target, unitPricePaise };
+    }
+  }
+  return null;
+}
+
+/** The rule that a cart line breaks, or null. Setting the line to `fixQty` mends it; 0 removes it. */
+export function quantityViolation(product, qty, offers) {
+  const broken = (code, message, fixQty) => ({ code, message, productId: product.id, fixQty });
+  if (!product.active) return broken('unavailable', `${product.name} is no longer sold.`, 0);
+  const snapped = snapQty(product, qty, offers);
+  if (snapped > product.stock || qty > product.stock) {
+    const most = mostAvailable(product, offers);
+    const message = most ? `Only ${formatQty(product, most)} in stock.` : 'Out of stock.';
+    return broken('insufficient_stock', message, most);
+  }
+  if (snapped === qty) return null;
+  const message = meetsMinimum(product, qty, offers)
+    ? `Sold in packs of ${product.packSize}.`
+    : `The minimum is ${formatQty(product, minimumQty(product))}.`;
+  return broken('invalid_quantity', message, snapped);
+}
