@@ -1,0 +1,45 @@
+// Text to search words. Products and queries pass through the same steps, so they meet.
+
+const set = (words) => new Set(words.split(' '));
+
+/** Words that start a query's purpose: "pen FOR exams", "something TO cut paper". */
+export const PURPOSE_WORDS = set('for to with that which in on at');
+
+/** Words that say nothing about the goods. */
+export const FILLER_WORDS = set(
+  'a an the and or of by from is are it its i me my we our you your some any can do does ' +
+    'need want buy show find looking please something anything thing stuff item product ' +
+    'good best nice cheap quality bulk wholesale use used ka ki ke wala wali',
+);
+
+// Numbers part from letters, so "0.5mm" and "0.5 mm" agree; "A4" is put together again as a pair.
+const WORD = /\d*\.\d+|\d+|[\p{L}\p{M}]+/gu;
+
+export function singular(word) {
+  if (word.length < 4 || !word.endsWith('s') || /(ss|us|is)$/.test(word)) return word;
+  if (word.length > 4 && word.endsWith('ies')) return `${word.slice(0, -3)}y`;
+  return word.slice(0, /(ss|x|ch|sh)es$/.test(word) ? -2 : -1);
+}
+
+/** Lower-case singular words without accents, with numbers in one form (".50" is "0.5"). */
+export function toWords(text) {
+  const plain = text
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(/[\u0300-\u036f]|['’]s\b|['’]/g, '')
+    .replace(/(?<=\p{L})\.|(?<=\d)\.(?!\d)/gu, ' ');
+  return (plain.match(WORD) ?? []).map((word) =>
+    word.includes('.') ? String(Number(word)) : singular(word),
+  );
+}
+
+export const isNumber = (word) => /^\d/.test(word);
+
+/** Two neighbouring words as one term, the way "glue stick" is typed without its space. */
+export const joinPair = (first, second) =>
+  isNumber(first) && isNumber(second) ? `${first} ${second}` : first + second;
+
+export const pairsOf = (words) => words.slice(1).map((word, at) => joinPair(words[at], word));
+
+/** A SKU without case, spaces or punctuation. */
+export const skuKey = (sku) => sku.toLowerCase().replace(/[^\p{L}\p{N}]/gu, '');
