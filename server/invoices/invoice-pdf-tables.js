@@ -1,0 +1,107 @@
+import { taxOf } from '#rules/gst.js';
+import { formatAmount, formatCount } from '#rules/money.js';
+import { formatPacks } from '#rules/quantities.js';
+import { stateTaxName } from '#rules/states.js';
+import { COLORS } from '../pdf/theme.js';
+
+const OFFER_NAMES = { one_rupee: '₹1 offer', daily: 'Daily offer', seasonal: 'Sale offer' };
+
+const note = (text) => ({ text, size: 7, color: COLORS.muted });
+const figures = (head) => ({ head, align: 'right' });
+
+/** The taxes on this invoice, each with the field of its amount and its part of the GST rate. */
+export const taxesOf = ({ sameState, seller }) =>
+  sameState
+    ? [
+        { name: 'CGST', field: 'cgstPaise', part: 0.5 },
+        { name: stateTaxName(seller.state), field: 'sgstPaise', part: 0.5 },
+      ]
+    : [{ name: 'IGST', field: 'igstPaise', part: 1 }];
+
+function description({ name, sku, offerKind }) {
+  const offer = OFFER_NAMES[offerKind];
+  return [name, note(`SKU ${sku}`), offer && { text: offer, size: 7, bold: true }];
+}
+
+const quantity = ({ qty, unit, packSize }) => [
+  `${formatCount(qty)} ${unit}`,
+  packSize > 1 && note(formatPacks(qty / packSize)),
+];
+
+/** The goods, then the delivery charge's share of each HSN and rate, so that every column adds up. */
+export function itemsTable(invoice) {
+  const { lines, deliveryTax, totals, totalPaise } = invoice;
+  const taxes = taxesOf(invoice);
+  const amounts = (row) => [
+    formatAmount(row.taxablePaise),
+    ...taxes.map(({ field, part }) => [
+      formatAmount(row[field]),
+      note(`@ ${row.gstRatePct * part}%`),
+    ]),
+    formatAmount(row.taxablePaise + taxOf(row)),
+  ];
+  const goods = lines.map((line, at) => [
+    String(at + 1),
+    description(line),
+    line.hsn,
+    quantity(line),
+    formatAmount(line.unitPricePaise),
+    ...amounts(line),
+  ]);
+  const delivery = deliveryTax.map((share) => [
+    '',
+    ['Delivery', note('Taxed with the goods of this HSN')],
+    share.hsn,
+    '',
+    '',
+    ...amounts(share),
+  ]);
+  const sums = [totals.taxablePaise, ...taxes.map(({ field }) => totals[field]), totalPaise];
+  return {
+    title: 'Items',
+    columns: [
+      { head: 'No.' },
+      { head: 'Description', minWidth: 130 },
+      { head: 'HSN' },
+      figures('Quantity'),
+      figures('Price ₹'),
+      figures('Taxable ₹'),
+      ...taxes.map(({ name }) => figures(`${name} ₹`)),
+      figures('Amount ₹'),
+    ],
+    rows: [
+      ...[...goods, ...delivery].map((cells) => ({ cells })),
+      { cells: ['', 'Total', '', '', '', ...sums.map(formatAmount)], bold: true },
+    ],
+  };
+}
+
+export function hsnTable(invoice) {
+  const { hsnSummary, totals } = invoice;
+  const taxes = taxesOf(invoice);
+  const amounts = (row, rateOf) => [
+    formatAmount(row.taxablePaise),
+    ...taxes.flatMap(({ field, part }) => [rateOf(part), formatAmount(row[field])]),
+    formatAmount(taxOf(row)),
+  ];
+  return {
+    title: 'Summary by HSN and rate',
+    columns: [
+      { head: 'HSN' },
+      figures('GST rate'),
+      figures('Taxable ₹'),
+      ...taxes.flatMap(({ name }) => [figures(`${name} rate`), figures(`${name} ₹`)]),
+      figures('Total tax ₹'),
+    ],
+    rows: [
+      ...hsnSummary.map((row) => ({
+        cells: [
+          row.hsn,
+          `${row.gstRatePct}%`,
+          ...amounts(row, (part) => `${row.gstRatePct * part}%`),
+        ],
+      })),
+      { cells: ['Total', '', ...amounts(totals, () => '')], bold: true },
+    ],
+  };
+}

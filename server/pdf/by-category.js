@@ -1,0 +1,18 @@
+const inOrder = new Intl.Collator('en', { numeric: true }).compare;
+
+/** Products as `[{ name, products }]`: categories in the shop's order, and products by SKU. */
+export function byCategory(categories, products) {
+  const groups = new Map(categories.map((category) => [category.id, []]));
+  for (const product of products) groups.get(product.categoryId).push(product);
+  const under = (parentId) =>
+    categories
+      .filter((category) => (category.parentId ?? null) === parentId)
+      .sort((a, b) => a.sort - b.sort || inOrder(a.name, b.name))
+      .flatMap((category) => [category, ...under(category.id)]);
+  return under(null)
+    .filter(({ id }) => groups.get(id).length > 0)
+    .map(({ id, name }) => ({
+      name,
+      products: groups.get(id).sort((a, b) => inOrder(a.sku, b.sku)),
+    }));
+}
