@@ -82,3 +82,17 @@ export function quantityViolation(product, qty, offers) {
     : `The minimum is ${formatQty(product, minimumQty(product))}.`;
   return broken('invalid_quantity', message, snapped);
 }
+
+const TYPED_COUNT =
+  /^(\d+|\d{1,3}(?:,\d{2,3})*,\d{3})(?:\.0{1,2})? ?(?:(pcs?|pieces?|nos?|units?)|(packs?|pks?|pkts?|packets?|box|boxes)|(doz|dozens?))?\.?$/i;
+
+/**
+ * A count as people write it ("1,200", "30 pcs", "5 packs", "2 doz") as `{ count, unit }`, or null.
+ * `unit` is 'piece' or 'pack', or undefined where the text does not say.
+ */
+export function parseCount(text) {
+  const [, digits, pieces, packs, dozens] = TYPED_COUNT.exec(text.trim()) ?? [];
+  if (!digits) return null;
+  const count = Number(digits.replaceAll(',', '')) * (dozens ? 12 : 1);
+  return { count, unit: packs ? 'pack' : (pieces ?? dozens) && 'piece' };
+}
