@@ -5,6 +5,7 @@ import { LRUCache } from 'lru-cache';
 import { fontFor, latinFont } from './fonts.js';
 
 const ASCII = /^[ -~]*$/;
+const EMOJI = /[\p{Extended_Pictographic}\p{Regional_Indicator}]/u;
 const NO_LIGATURES = [harfbuzz.Feature.fromString('-liga')];
 
 const segmenter = new Intl.Segmenter('en', { granularity: 'grapheme' });
@@ -13,13 +14,13 @@ const shapedWords = new LRUCache({ max: 20_000 });
 
 export const graphemesOf = (text) => Array.from(segmenter.segment(text), (part) => part.segment);
 
-/** What to draw for a grapheme: itself, its plain form (𝐀 is A), or else one empty box. */
+/** What to draw for a grapheme: itself, its plain form (𝐀 is A), a gap for an emoji, or else �. */
 function drawable(grapheme, bold) {
   for (const drawn of [grapheme, grapheme.normalize('NFKC')]) {
     const font = fontFor(drawn, bold);
     if (font) return { font, drawn };
   }
-  return { font: latinFont(bold), drawn: '\ufffd' };
+  return { font: latinFont(bold), drawn: EMOJI.test(grapheme) ? ' ' : '\ufffd' };
 }
 
 function splitByFont(word, bold) {

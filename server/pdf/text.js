@@ -5,7 +5,7 @@ import { drawRuns } from './glyphs.js';
 import { graphemesOf, shapeWord } from './shape.js';
 import { COLORS } from './theme.js';
 
-const DEFAULT_STYLE = { size: 9, bold: false, color: COLORS.text, align: 'left', scale: 1 };
+const DEFAULT_SIZE = 9;
 const LEADING = 1.32;
 const TALL_LEADING = 1.62;
 const SLACK = 0.01;
@@ -81,9 +81,11 @@ export function layOut(content, width = Infinity, style = {}) {
   for (const paragraph of Array.isArray(content) ? content : [content]) {
     if (!paragraph) continue;
     const own = typeof paragraph === 'string' ? { text: paragraph } : paragraph;
-    const { text, bold, color, align, scale, ...rest } = { ...DEFAULT_STYLE, ...style, ...own };
-    const size = rest.size * scale;
-    const tidy = (text ?? '').replace(/[\s\p{Cc}]+/gu, ' ').trim();
+    const size = (own.size ?? style.size ?? DEFAULT_SIZE) * (style.scale ?? 1);
+    const bold = own.bold ?? style.bold ?? false;
+    const color = own.color ?? style.color ?? COLORS.text;
+    const align = own.align ?? style.align ?? 'left';
+    const tidy = own.text.replace(/[\s\p{Cc}]+/gu, ' ').trim();
     for (const line of wrap(tidy, bold, ((width + SLACK) * 1000) / size)) {
       const height = size * (line.runs.some((run) => run.font.tall) ? TALL_LEADING : LEADING);
       const lineWidth = (line.width * size) / 1000;
