@@ -1,0 +1,12 @@
+import { csvFile } from '../spreadsheets/csv.js';
+import { categoryNames } from './categories.js';
+import { productFields } from './product-text.js';
+
+/** A brand's products under our own headings. Importing it again changes nothing. */
+export function priceListCsv({ categories, products }) {
+  const fields = productFields(categoryNames(categories));
+  return csvFile(
+    fields.map(({ label }) => label),
+    products.map((product) => fields.map(({ name, text }) => text(product[name]))),
+  );
+}
