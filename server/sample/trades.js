@@ -65,7 +65,7 @@ export const TRADES = [
     'Colours and craft kits',
     SCHOOL,
     'paintingKit crayons waterColours clayKit colourPencils sketchPens schoolKit drawingBook',
-    'Rangvira 150, Chitrovi 50, Huevana, Titlora, Kalavik Crafts, Mittoo Crafts, Doodlavi, Tulivo, Indravi Colours, Varnoo',
+    'Rangvira 150, Chitrovi 50, Huevana, Titlora, Kalavik Crafts, Mittovi, Doodlavi, Tulivo, Indravi Colours, Varnoo',
   ),
   trade(
     'Files, folders and desk tools',
@@ -101,7 +101,7 @@ export const TRADES = [
     'Balls for school and club',
     SPORT,
     'football leatherBall volleyball tennisBall',
-    'Khelvor 66, Maidanix Sports, Gendora, Seamvik, Kridavo Sports, Golvana, Uchhal Sports',
+    'Khelvor 66, Maidanix Sports, Gendora, Seamvik, Kridavo Sports, Golvana, Uchhalo',
   ),
   trade('Yoga mats', GREEN, 'yogaMat corkMat yogaMat', 'Asanvi, Pranvora, Dhyanix, Yogvel'),
 ];

@@ -2,7 +2,7 @@ export const COLOURS = {
   black: '#2B303B',
   blue: '#2563EB',
   brown: '#B07A45',
-  clear: '#CFE3EA',
+  clear: '#A9CBD8',
   green: '#16A34A',
   grey: '#7B8494',
   lime: '#A3DC28',

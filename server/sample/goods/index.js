@@ -6,8 +6,15 @@
 //   colours   colours that are ordered by name, commonest first; without them a range has one look
 //   use       the description's first sentence, and `features` the choices for its second
 import { OFFICE_GOODS } from './office.js';
+import { PAPER_GOODS } from './paper.js';
 import { SCHOOL_GOODS } from './school.js';
 import { SPORTS_GOODS } from './sports.js';
 import { WRITING_GOODS } from './writing.js';
 
-export const GOODS = { ...WRITING_GOODS, ...SCHOOL_GOODS, ...OFFICE_GOODS, ...SPORTS_GOODS };
+export const GOODS = {
+  ...WRITING_GOODS,
+  ...SCHOOL_GOODS,
+  ...OFFICE_GOODS,
+  ...PAPER_GOODS,
+  ...SPORTS_GOODS,
+};
