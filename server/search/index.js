@@ -1,13 +1,89 @@
-import { toWords } from './words.js';
+// Product search over the catalogue in memory. docs/search.md explains how a query is read.
+import { setImmediate as nextTurn } from 'node:timers/promises';
+import { createCategoryIndex } from './category-index.js';
+import { createProductIndex } from './product-index.js';
+import { createQueryReader } from './query.js';
+import { createRanker } from './ranking.js';
+import { TRADE_WORD_SPELLINGS } from './trade-words.js';
+import { createVocabulary } from './vocabulary.js';
+import { loadWordVectors } from './word-vectors.js';
+import { skuKey } from './words.js';
+
+/** Indexing gives way to other requests this often. */
+const SLICE_MS = 5;
+const SHORTEST_SKU_PREFIX = 4;
+
+let sharedVectors;
 
 export function createSearch(catalogue) {
+  const vocabulary = createVocabulary(TRADE_WORD_SPELLINGS);
+  const productIndex = createProductIndex(vocabulary.add);
+  const rank = createRanker();
+  const waitingIds = new Set(catalogue.products.keys());
+  let categoryIndex, read, updating;
+
+  function indexSlice() {
+    const until = performance.now() + SLICE_MS;
+    for (const id of waitingIds) {
+      waitingIds.delete(id);
+      const product = catalogue.products.get(id);
+      if (!catalogue.isListed(product)) productIndex.remove(id);
+      else productIndex.put(product, catalogue.brands.get(product.brandId).name);
+      if (performance.now() > until) return;
+    }
+  }
+
+  async function update() {
+    const vectors = await (sharedVectors ??= loadWordVectors());
+    while (waitingIds.size) {
+      await nextTurn();
+      indexSlice();
+    }
+    productIndex.tidy();
+    categoryIndex ??= createCategoryIndex(catalogue.categories, vectors, vocabulary.add);
+    read = createQueryReader({ productIndex, categoryIndex, vocabulary, vectors });
+    updating = undefined;
+  }
+
+  catalogue.onEdit(({ products = [], brands = [], categories = [] }) => {
+    for (const { id } of products) waitingIds.add(id);
+    if (categories.length) categoryIndex = undefined;
+    // Renaming or archiving a brand or a category reaches products that were not edited.
+    const brandIds = new Set(brands.map(({ id }) => id));
+    if (brands.length || categories.length)
+      for (const { id, brandId } of catalogue.products.values())
+        if (categories.length || brandIds.has(brandId)) waitingIds.add(id);
+    updating ??= update();
+  });
+  updating = update();
+
+  const inSlots = (slots = []) => slots.map((slot) => productIndex.products[slot]).filter(Boolean);
+
+  /** A SKU in any case and punctuation, the one written as typed first. */
+  function withSku(query) {
+    const isAsTyped = (product) => product.sku.toLowerCase() === query.trim().toLowerCase();
+    const products = inSlots(productIndex.bySku.get(skuKey(query)));
+    return products.sort((a, b) => isAsTyped(b) - isAsTyped(a));
+  }
+
+  function withSkuStarting(query) {
+    const prefix = skuKey(query);
+    if (prefix.length < SHORTEST_SKU_PREFIX || !/^\S*[\d-]\S*$/.test(query.trim())) return [];
+    const slots = [];
+    productIndex.bySku.forEach((own, key) => key.startsWith(prefix) && slots.push(...own));
+    return inSlots(slots);
+  }
+
   return {
-    async find(q) {
-      const words = toWords(q);
-      return [...catalogue.products.values()].filter((product) => {
-        const own = toWords(`${product.sku} ${product.name}`);
-        return catalogue.isListed(product) && words.every((word) => own.includes(word));
+    /** The listed products that answer `query`, best first. Every edit made so far is included. */
+    async find(query) {
+      while (updating) await updating;
+      const exact = withSku(query);
+      const ranked = rank(read(query), productIndex, categoryIndex, {
+        allowPartial: exact.length === 0,
       });
+      if (exact.length) return [...new Set([...exact, ...ranked])];
+      return ranked.length ? ranked : withSkuStarting(query);
     },
   };
 }

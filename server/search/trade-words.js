@@ -1,0 +1,90 @@
+// Names for one thing, as the Indian trade, Hindi speakers and other Englishes say them.
+import { toWords } from './words.js';
+
+/** Each name finds the others in its line. A name has one or two words. */
+const SAME = [
+  'colour, color',
+  'coloured, colored',
+  'colouring, coloring',
+  'watercolour, watercolor',
+  'grey, gray',
+  'organiser, organizer',
+  'modelling, modeling',
+  'maths, mathematics',
+  'exam, examination',
+  'kid, child, children',
+  'ball pen, ballpoint, dot pen, biro',
+  'fountain pen, ink pen',
+  'sketch pen, felt pen',
+  'mechanical pencil, clutch pencil, lead pencil, pen pencil',
+  'geometry box, compass box, instrument box, maths set, geometry set',
+  'notebook, exercise book',
+  'clipboard, exam pad, exam board, writing board',
+  'sticky note, post it',
+  'drawing pin, thumb tack, push pin, board pin',
+  'paper clip, gem clip, u clip, u pin',
+  'staple, stapler pin',
+  'punch, punching machine, hole puncher',
+  'rubber band, elastic band',
+  'copier paper, xerox paper, photocopy paper, printer paper, printing paper, copy paper',
+  'correction, whitener, white ink, white out',
+  'box file, lever arch',
+  'glue, adhesive',
+  'football, soccer',
+  'unruled, plain, blank',
+  'ruled, lined',
+  'transparent, clear',
+  'page, pg, pgs',
+  'piece, pc, pcs',
+  'g, gm, gms, gram',
+  'm, mtr, metre, meter',
+  'mm, millimetre',
+  'cm, centimetre',
+];
+
+/** The names on the left find the one on the right, but not the other way round. */
+const MEANS = {
+  eraser: 'rubber, रबर',
+  notebook: 'copy, kapi, कॉपी',
+  ruler: 'scale, foot rule, patti, स्केल',
+  glue: 'gum, gond, fevicol, गोंद',
+  'glue stick': 'fevistick, gum stick',
+  tape: 'cellotape, cello tape, sellotape, selo tape, टेप',
+  sharpener: 'cutter, parer',
+  pen: 'kalam, पेन, कलम',
+  pencil: 'पेंसिल',
+  paper: 'kagaz, kagaj, कागज',
+  envelope: 'lifafa, postal cover, लिफाफा',
+  scissors: 'kainchi, कैंची',
+  register: 'bahi, khata, ledger, रजिस्टर',
+  ink: 'syahi, स्याही',
+  colour: 'rang, रंग',
+  calculator: 'calci, calsi',
+  clay: 'plasticine, play dough',
+  crayon: 'wax colour',
+  eco: 'sustainable, environment friendly, environmentally friendly',
+  blue: 'neela, nila',
+  black: 'kala',
+  red: 'lal, laal',
+  green: 'hara',
+};
+
+const termOf = (name) => toWords(name).join('');
+const termsOf = (names) => names.split(', ').map(termOf);
+
+const meanings = new Map();
+const add = (term, others) => meanings.set(term, [...(meanings.get(term) ?? []), ...others]);
+for (const terms of SAME.map(termsOf))
+  for (const term of terms)
+    add(
+      term,
+      terms.filter((other) => other !== term),
+    );
+for (const [meaning, names] of Object.entries(MEANS))
+  for (const term of termsOf(names)) add(term, [termOf(meaning)]);
+
+/** Term to the terms it also means. Two-word names are joined, as pairs are in the index. */
+export const TRADE_WORDS = meanings;
+
+/** The single words among them, which can be misspelt like any other. */
+export const TRADE_WORD_SPELLINGS = [...SAME, ...Object.values(MEANS)].flatMap(toWords);
