@@ -19,7 +19,7 @@ const GROUPS = [
       [
         'premium-gift-pens',
         'Premium Gift Pens',
-        'gift, gifting, present, corporate gift, Diwali, farewell, award, executive, signature, luxury, ink pen',
+        'gift, gifting, present, corporate gift, Diwali, farewell, award, executive, signature, luxury, calligraphy, ink pen',
       ],
       [
         'markers',

@@ -1,13 +1,13 @@
 // What each category is called, what it is for, and which other English words are close to that.
-import { FILLER_WORDS, PURPOSE_WORDS, pairsOf, toWords } from './words.js';
+import { isSmall, pairsOf, singular, toWords } from './words.js';
 
-const WEIGHT = { name: 0.9, keyword: 0.62, inherited: 0.7, wordOfPhrase: 0.85 };
+const WEIGHT = { name: 0.9, sharedName: 0.7, keyword: 0.62, inherited: 0.7, wordOfPhrase: 0.85 };
 
 // Closeness is the mean of a word's three best similarities within one category. One is not
 // enough: "laptop" is close to "notebook", but to nothing else that is said of notebooks.
 const CLOSEST_WORDS = 3;
 
-const meaningful = (word) => !FILLER_WORDS.has(word) && !PURPOSE_WORDS.has(word);
+const meaningful = (word) => !isSmall(word);
 const phrasesOf = (text) => text.split(/,|&|\/|\band\b/i).map(toWords);
 
 /** A category, then those above it. */
@@ -21,6 +21,9 @@ function lineage(categories, category) {
 export function createCategoryIndex(categories, vectors, onWord) {
   const byTerm = new Map();
   const goods = new Set();
+  const wholeKeywords = new Set();
+  const lastWords = new Set();
+  const parentIds = new Set([...categories.values()].map(({ parentId }) => parentId));
   const topics = [];
 
   function add(term, id, weight) {
@@ -39,18 +42,29 @@ export function createCategoryIndex(categories, vectors, onWord) {
     }
   }
 
+  function addGoods(words) {
+    goods.add(words.slice(-2).join(''));
+    if (lastWords.has(words.at(-1))) goods.add(words.at(-1));
+    lastWords.add(words.at(-1));
+  }
+
   for (const category of categories.values()) {
     for (const source of lineage(categories, category)) {
       const share = source === category ? 1 : WEIGHT.inherited;
-      const [name, keyword] = [WEIGHT.name * share, WEIGHT.keyword * share];
+      const names = phrasesOf(source.name);
+      // Only some of the products in "Erasers and Sharpeners" are erasers.
+      const name = (names.length > 1 ? WEIGHT.sharedName : WEIGHT.name) * share;
+      const keyword = WEIGHT.keyword * share;
       const keywords = phrasesOf(source.keywords ?? '');
-      addPhrases(phrasesOf(source.name), category.id, name, name);
+      addPhrases(names, category.id, name, name);
       addPhrases(keywords, category.id, keyword, keyword * WEIGHT.wordOfPhrase);
+      if (source === category) for (const words of keywords) wholeKeywords.add(words.join(''));
     }
-    const names = phrasesOf(category.name);
-    for (const words of names) goods.add(words.at(-1));
-    const words = [...names, ...phrasesOf(category.keywords ?? '')].flat().filter(meaningful);
-    const rows = [...new Set(words.map(vectors.rowOf))].filter((row) => row !== undefined);
+    if (!parentIds.has(category.id)) phrasesOf(category.name).forEach(addGoods);
+    // As written, since a plural has its own sense: "accounts", "bills".
+    const written = `${category.name} ${category.keywords ?? ''}`.toLowerCase().match(/[a-z]+/g);
+    const words = new Map(written?.filter(meaningful).map((word) => [singular(word), word]));
+    const rows = [...words.values()].map(vectors.rowOf).filter((row) => row !== undefined);
     if (rows.length >= CLOSEST_WORDS) topics.push({ id: category.id, rows });
   }
 
@@ -58,8 +72,10 @@ export function createCategoryIndex(categories, vectors, onWord) {
     /** Term → (category id → weight). */
     byTerm,
 
-    /** The nouns that end category names: "pen", "tape", "mat". */
+    /** Kinds of goods: "tape", "yoga mat", and "pen", which ends several names, but not "mat". */
     goods,
+
+    wholeKeywords,
 
     /** Each category's closeness in meaning to the word in `row`, closest first. */
     closeTo: (row) =>

@@ -14,6 +14,7 @@ export function createProductIndex(onWord) {
   const slotById = new Map();
   const lists = {
     byName: new Map(),
+    byBrand: new Map(),
     byDescription: new Map(),
     byCategory: new Map(),
     bySku: new Map(),
@@ -21,6 +22,7 @@ export function createProductIndex(onWord) {
   // By slot. An edit leaves null in the old slot, which is cheaper than finding it in every list.
   const products = [];
   const brandNames = [];
+  const nameLengths = [];
 
   function addWords(byTerm, words, slot) {
     for (const word of words) {
@@ -29,16 +31,21 @@ export function createProductIndex(onWord) {
     }
   }
 
+  function addName(byTerm, name, slot) {
+    const words = toWords(name);
+    addWords(byTerm, words, slot);
+    for (const pair of pairsOf(words)) append(byTerm, pair, slot);
+  }
+
   function add(product, brandName) {
     const slot = products.length;
     slotById.set(product.id, slot);
     products.push(product);
     brandNames.push(brandName);
-    for (const text of [product.name, brandName, product.eco ? 'eco friendly' : '']) {
-      const words = toWords(text);
-      addWords(lists.byName, words, slot);
-      for (const pair of pairsOf(words)) append(lists.byName, pair, slot);
-    }
+    nameLengths.push(product.name.split(' ').length);
+    addName(lists.byName, product.name, slot);
+    if (product.eco) addName(lists.byName, 'eco friendly', slot);
+    addName(lists.byBrand, brandName, slot);
     const described = toWords(product.description ?? '');
     addWords(lists.byDescription, [...described, product.hsn], slot);
     // Of a description's pairs only sizes are kept ("A4", "70 gsm"): the rest would double the index.
@@ -59,6 +66,7 @@ export function createProductIndex(onWord) {
   return {
     ...lists,
     products,
+    nameLengths,
     remove,
 
     put(product, brandName) {
@@ -81,10 +89,11 @@ export function createProductIndex(onWord) {
         if (!product) return -1;
         products[kept] = product;
         brandNames[kept] = brandNames[slot];
+        nameLengths[kept] = nameLengths[slot];
         slotById.set(product.id, kept);
         return kept++;
       });
-      products.length = brandNames.length = kept;
+      products.length = brandNames.length = nameLengths.length = kept;
       for (const byKey of Object.values(lists))
         for (const [key, list] of byKey) {
           const slots = list.map((slot) => moved[slot]).filter((slot) => slot >= 0);

@@ -1,78 +1,29 @@
 // Reads a query: for each word, the shop's terms and categories that it may stand for.
 import { LRUCache } from 'lru-cache';
+import { READING, createSpelling, offer } from './spelling.js';
 import { TRADE_WORDS } from './trade-words.js';
-import { FILLER_WORDS, PURPOSE_WORDS, isNumber, joinPair, toWords } from './words.js';
+import {
+  GENERAL_WORDS,
+  PURPOSE_WORDS,
+  isNumber,
+  isSmall,
+  joinPair,
+  singular,
+  toWords,
+} from './words.js';
 
 /** Words past this many are left out. Ranking has two bits for each in a 32-bit mask. */
-export const MAX_WORDS = 15;
+const MAX_WORDS = 15;
 const MAX_WORD_LENGTH = 30;
-
-/** What a reading is worth, where the word as typed is 1. */
-const WEIGHT = {
-  pair: 1.25,
-  tradeWord: 0.95,
-  typo: 0.85,
-  twoTypos: 0.7,
-  prefix: 0.8,
-  otherForm: 0.7,
-  besideExact: 0.55,
-  meaning: 0.5,
-};
 
 // A word belongs to a category when it is closer to it than to its own everyday neighbours, by
 // `margin`. As a purpose it only orders goods that were asked for, so a weaker tie will do.
-const RELATED = { closeness: 0.42, margin: 0.06, purposeMargin: -0.04, spread: 0.04 };
-
-// A word this common was meant as typed: "banana" is no slip for "bandana".
-const COMMON_WORDS = 30_000;
-
-const withoutDoubles = (word) => word.replace(/(.)\1/g, '$1');
-const sortedLetters = (word) => [...word].sort().join('');
-/** Swapped and doubled letters are slips even when they spell a word: "dairy", "penn". */
-const isSlip = (word, other) =>
-  withoutDoubles(word) === withoutDoubles(other) || sortedLetters(word) === sortedLetters(other);
-
-const asTypo = (word) => [word, WEIGHT.typo];
-const offer = (terms, term, weight) => terms.set(term, Math.max(terms.get(term) ?? 0, weight));
+const RELATED = { closeness: 0.4, margin: 0.06, purposeMargin: -0.04, spread: 0.04 };
 
 /** Holds what it has worked out, so make a new reader whenever the indexes change. */
-export function createQueryReader({ productIndex, categoryIndex, vocabulary, vectors }) {
-  const namesGoods = (term) => productIndex.byName.has(term) || categoryIndex.byTerm.has(term);
-  const isUsed = (term) => namesGoods(term) || productIndex.byDescription.has(term);
-  const isKnown = (term) => isUsed(term) || TRADE_WORDS.has(term);
-
-  const nearWords = (word) =>
-    word.length < 3 || isNumber(word) ? [] : vocabulary.near(word, word.length < 6 ? 1 : 2);
-
-  function corrections(word) {
-    const isCommon = vectors.rowOf(word) < COMMON_WORDS;
-    const near = [...nearWords(word)].filter(
-      ([other, edits]) => isKnown(other) && (!isCommon || (edits === 1 && isSlip(word, other))),
-    );
-    const nearest = near.filter(([, edits]) => edits === 1);
-    if (nearest.length) return nearest.map(([other]) => [other, WEIGHT.typo]);
-    // Two changes turn almost any real word, or short one, into another.
-    if (vectors.rowOf(word) !== undefined) return [];
-    return near
-      .filter(([other]) => word.length > 7 || other[0] === word[0])
-      .map(([other]) => [other, WEIGHT.twoTypos]);
-  }
-
-  /** Term → weight for one word. `isOpen` says that the buyer may still be typing it. */
-  function spell(word, isOpen) {
-    const terms = new Map();
-    const known = isKnown(word);
-    if (known) terms.set(word, 1);
-    if (isNumber(word)) return terms;
-    const guess = namesGoods(word) || TRADE_WORDS.has(word) ? WEIGHT.besideExact : 1;
-    if (isOpen || (!known && word.length > 2 && vectors.rowOf(word) === undefined))
-      for (const other of vocabulary.startingWith(word))
-        if (namesGoods(other) || TRADE_WORDS.has(other)) offer(terms, other, WEIGHT.prefix * guess);
-    for (const other of vocabulary.formsOf(word))
-      if (isUsed(other)) offer(terms, other, WEIGHT.otherForm * guess);
-    if (!known) for (const [other, weight] of corrections(word)) offer(terms, other, weight);
-    return terms;
-  }
+export function createQueryReader(indexes) {
+  const { productIndex, categoryIndex, vectors } = indexes;
+  const { spell, near, isKnown, isEnglish, namesGoods } = createSpelling(indexes);
 
   function relatedCategories(word) {
     const row = vectors.rowOf(word);
@@ -90,84 +41,96 @@ export function createQueryReader({ productIndex, categoryIndex, vocabulary, vec
   };
   const spellWhole = remember((word) => spell(word, false));
   const spellOpen = remember((word) => spell(word, true));
-  const nearTo = remember((word) => [...nearWords(word)].map(([other]) => other));
+  const nearTo = remember((word) =>
+    near(word, word.length < 6 ? 1 : 2).map(([other]) => [other, READING.typo]),
+  );
   const related = remember(relatedCategories);
 
   /** "bluepen" and "gluestik" as two words, when the whole is no word of the shop's or of English. */
   const split = remember((word) => {
-    if (spellWhole(word).size || vectors.rowOf(word) !== undefined) return [word];
+    if (spellWhole(word).size || isEnglish(word)) return [word];
     const halves = [];
-    for (let at = word.length - 2; at >= 2; at--) {
-      const [head] = toWords(word.slice(0, at));
-      if (head && isKnown(head)) halves.push([head, word.slice(at)]);
+    for (let at = 2; at <= word.length - 2; at++) {
+      const [head, tail] = [singular(word.slice(0, at)), word.slice(at)];
+      if (isKnown(head)) halves.push([head, tail]);
     }
-    return (
-      halves.find(([, tail]) => isKnown(tail)) ??
-      halves.find(([head, tail]) => head.length > 2 && spellOpen(tail).size) ?? [word]
-    );
+    const makeAName = ([head, tail]) =>
+      [...spellOpen(tail).keys()].some((term) => isKnown(joinPair(head, term)));
+    return halves.find(makeAName) ?? halves.find(([, tail]) => isKnown(tail)) ?? [word];
   });
 
   /** Adds to two neighbours the terms they make together: "note book", "compass box", "A 4". */
   function joinNeighbours(first, second) {
     // A real word is corrected too if that completes a name: "ball pan".
-    const readings = ({ word, spelled }) =>
-      spelled.size ? [[word, 1], ...spelled] : [[word, 1], ...nearTo(word).map(asTypo)];
+    const readings = ({ word, spelled }) => [
+      [word, 1],
+      ...spelled,
+      ...(isKnown(word) || isSmall(word) ? [] : nearTo(word)),
+    ];
+    const rights = readings(second);
     for (const [left, leftWeight] of readings(first))
-      for (const [right, rightWeight] of readings(second)) {
+      for (const [right, rightWeight] of rights) {
         const pair = joinPair(left, right);
         if (!isKnown(pair)) continue;
-        const weight = WEIGHT.pair * leftWeight * rightWeight;
+        const weight = READING.pair * leftWeight * rightWeight;
         for (const { terms } of [first, second]) offer(terms, pair, weight);
         // A small word counts where it is half of a size or a trade name: "A4", "post it".
-        if (
-          weight === WEIGHT.pair &&
-          (isNumber(right) || TRADE_WORDS.has(pair)) &&
-          !PURPOSE_WORDS.has(left)
-        )
-          first.isInName = second.isInName = true;
+        const isName = isNumber(right) ? !PURPOSE_WORDS.has(left) : TRADE_WORDS.has(pair);
+        if (isName && weight === READING.pair) first.isInName = second.isInName = true;
       }
   }
 
-  function addTradeWords(terms) {
+  /** A category's name, or one of its keywords that products are also called by: "glue". */
+  const isKindOfGoods = (term) =>
+    categoryIndex.goods.has(term) ||
+    (categoryIndex.wholeKeywords.has(term) && productIndex.byName.has(term));
+
+  function toPart({ word, terms }, isPurpose) {
     for (const [term, weight] of [...terms])
       for (const other of TRADE_WORDS.get(term) ?? [])
-        offer(terms, other, weight * WEIGHT.tradeWord);
+        offer(terms, other, weight * READING.tradeWord);
+    const categories = new Map();
+    if (isPurpose || ![...terms.keys()].some(namesGoods))
+      for (const { id, margin } of related(word))
+        if (margin >= (isPurpose ? RELATED.purposeMargin : RELATED.margin))
+          categories.set(id, READING.meaning);
+    const isGoods = [...terms].some(
+      ([term, weight]) => weight > READING.prefix && isKindOfGoods(term),
+    );
+    return { terms, categories, isPurpose, isGoods };
   }
 
   /**
    * The words that count, each as `terms` (term → weight), `categories` (id → weight, by meaning),
-   * `isPurpose` and `isGoods`.
+   * `isPurpose`, `isGoods` and `isHead` (the noun that ends what is asked for).
    */
   return function read(query) {
     const typed = toWords(query)
       .slice(0, MAX_WORDS)
-      .map((word) => word.slice(0, MAX_WORD_LENGTH));
-    const words = typed.flatMap(split).slice(0, MAX_WORDS);
-    const all = words.map((word, at) => {
-      const spelled = at === words.length - 1 ? spellOpen(word) : spellWhole(word);
+      .flatMap((word) => split(word.slice(0, MAX_WORD_LENGTH)))
+      .slice(0, MAX_WORDS);
+    const words = typed.map((word, at) => {
+      const spelled = at === typed.length - 1 ? spellOpen(word) : spellWhole(word);
       return { word, spelled, terms: new Map(spelled), isInName: false };
     });
-    for (let at = 1; at < all.length; at++) joinNeighbours(all[at - 1], all[at]);
+    for (let at = 1; at < words.length; at++) joinNeighbours(words[at - 1], words[at]);
 
-    const parts = [];
-    let isPurpose = false;
-    for (const { word, terms, isInName } of all) {
-      const isSmall = PURPOSE_WORDS.has(word) || FILLER_WORDS.has(word);
-      if (isSmall && all.length > 1 && !isInName) {
-        isPurpose ||= PURPOSE_WORDS.has(word) && parts.length > 0;
-        continue;
-      }
-      addTradeWords(terms);
-      const categories = new Map();
-      if (isPurpose || ![...terms.keys()].some(namesGoods))
-        for (const { id, margin } of related(word))
-          if (margin >= (isPurpose ? RELATED.purposeMargin : RELATED.margin))
-            categories.set(id, WEIGHT.meaning);
-      const isGoods = [...terms].some(
-        ([term, weight]) => weight >= WEIGHT.typo && categoryIndex.goods.has(term),
-      );
-      parts.push({ terms, categories, isPurpose, isGoods });
-    }
-    return parts;
+    const isPlain = ({ word, isInName }) => isInName || !(isSmall(word) || GENERAL_WORDS.has(word));
+    const subjectAt = words.findIndex(isPlain);
+    // With nothing else typed, "a" and "light" are taken at face value.
+    if (subjectAt < 0) return words.slice(-1).map((word) => toPart(word, false));
+    const purposeAt = words.findIndex(
+      (word, at) => at > subjectAt && !isPlain(word) && PURPOSE_WORDS.has(word.word),
+    );
+    const subjectEnd = purposeAt < 0 ? words.length : purposeAt;
+    const headAt = words.slice(0, subjectEnd).findLastIndex(isPlain);
+    // "Something for drawing circles" names no goods, so any of its words may lead to them.
+    const isDescription = typed.slice(0, subjectAt).some((word) => PURPOSE_WORDS.has(word));
+    return words.flatMap((word, at) => {
+      if (!isPlain(word) && isSmall(word.word)) return [];
+      const part = toPart(word, !isPlain(word) || at > subjectEnd);
+      if (isDescription) return { ...part, isGoods: true, isHead: false };
+      return { ...part, isHead: at === headAt && isEnglish(word.word) };
+    });
   };
 }

@@ -1,14 +1,18 @@
 // Scores every product against a query's words and puts those that answer it in order.
 
 const WEIGHT = {
+  brand: 0.75,
   description: 0.35,
   // A word in both a product's own text and its category's: "pen" for a pen, not for a pen stand.
   agreement: 0.4,
   purpose: 0.7,
+  // Of equal matches the plainest name comes first, and those out of stock last.
+  eachWordOfName: -0.0125,
+  inStock: 0.12,
 };
 /** Products scoring under this share of the best are noise, and would lead a sort by price. */
-const WORTH_SHOWING = 0.5;
-const SCORE_STEPS = 40;
+const WORTH_SHOWING = 0.58;
+const SCORE_STEPS = 80;
 
 // Each query word has two bits in a product's mask: found in its own text, found in its category.
 const ownBit = (at) => 1 << (2 * at);
@@ -30,6 +34,7 @@ function sourcesOf({ terms, categories }, productIndex, categoryIndex) {
   const byCategory = new Map(categories);
   for (const [term, weight] of terms) {
     add(productIndex.byName.get(term), weight, false);
+    add(productIndex.byBrand.get(term), weight * WEIGHT.brand, false);
     add(productIndex.byDescription.get(term), weight * WEIGHT.description, false);
     for (const [id, share] of categoryIndex.byTerm.get(term) ?? [])
       byCategory.set(id, Math.max(byCategory.get(id) ?? 0, weight * share));
@@ -38,84 +43,123 @@ function sourcesOf({ terms, categories }, productIndex, categoryIndex) {
   return sources.sort((a, b) => b.weight - a.weight);
 }
 
-function addScores(slots, weight, bit, otherBit, masks, scores) {
-  for (let at = 0; at < slots.length; at++) {
-    const slot = slots[at];
+/** A word that few products have says more than one that many have. */
+function rarityOf(sources, productCount) {
+  const reached = sources.reduce((sum, { slots }) => sum + slots.length, 0);
+  return reached ? Math.log(2 + productCount / reached) : Math.LN2;
+}
+
+/** Working arrays by slot, and the first `count` of `slots`: those that a word has reached. */
+const createTally = (size) => ({
+  masks: new Int32Array(size),
+  scores: new Float32Array(size),
+  purposeScores: new Float32Array(size),
+  slots: new Int32Array(size),
+  count: 0,
+});
+
+function addScores(tally, totals, source, weight, bit, otherBit) {
+  const { masks, slots } = tally;
+  let { count } = tally;
+  for (let at = 0; at < source.length; at++) {
+    const slot = source[at];
     const mask = masks[slot];
     if (mask & bit) continue;
+    if (mask === 0) slots[count++] = slot;
     masks[slot] = mask | bit;
-    scores[slot] += mask & otherBit ? weight * WEIGHT.agreement : weight;
+    totals[slot] += mask & otherBit ? weight * WEIGHT.agreement : weight;
+  }
+  tally.count = count;
+}
+
+function addWord(tally, { sources, bit, isPurpose }, share) {
+  const totals = isPurpose ? tally.purposeScores : tally.scores;
+  for (const { slots, weight, isCategory } of sources) {
+    const [own, other] = isCategory ? [bit << 1, bit] : [bit, bit << 1];
+    addScores(tally, totals, slots, weight * share, own, other);
   }
 }
 
-/** Best first, by counting: a comparison sort of a large result would be most of the request. */
-function inOrder(slots, count, scores, products) {
-  const steps = [];
+/** Of the first `count` slots reached, those with every word of the `subject`. */
+function withAllWords({ masks, slots }, count, products, subject) {
+  const found = [];
   for (let at = 0; at < count; at++) {
-    const product = products[slots[at]];
-    // Of equal matches, those in stock come first.
-    const step = 2 * Math.round(scores[slots[at]] * SCORE_STEPS) + (product.stock > 0 ? 1 : 0);
-    (steps[step] ??= []).push(product);
+    const slot = slots[at];
+    if ((wordsIn(masks[slot]) & subject) === subject && products[slot] !== null) found.push(slot);
+  }
+  return found;
+}
+
+/**
+ * Half a query or more will do if it has the kind of goods and the noun that ends the query:
+ * "jumbo pen" finds pens, but "pen drive" and "office chair" find nothing.
+ */
+function withMostWords({ masks, slots, count }, products, { subject, goods, head }) {
+  let most = Math.ceil(countBits(subject) / 2);
+  let found = [];
+  for (let at = 0; at < count; at++) {
+    const slot = slots[at];
+    const matched = wordsIn(masks[slot]) & subject;
+    if (!((masks[slot] >> 1) & goods) || (matched & head) !== head) continue;
+    const words = countBits(matched);
+    if (words < most || products[slot] === null) continue;
+    if (words > most) [most, found] = [words, []];
+    found.push(slot);
+  }
+  return found;
+}
+
+/** Best first, by counting: a comparison sort of a large result would be most of the request. */
+function inOrder(found, { scores, purposeScores }, { products, nameLengths }) {
+  const least = WORTH_SHOWING * found.reduce((best, slot) => Math.max(best, scores[slot]), 0);
+  const steps = [];
+  for (const slot of found) {
+    if (scores[slot] < least) continue;
+    const product = products[slot];
+    const score =
+      scores[slot] +
+      purposeScores[slot] * WEIGHT.purpose +
+      nameLengths[slot] * WEIGHT.eachWordOfName +
+      (product.stock > 0 ? WEIGHT.inStock : 0);
+    (steps[Math.max(0, Math.round(score * SCORE_STEPS))] ??= []).push(product);
   }
   return [].concat(...steps.filter(Boolean).reverse());
 }
 
 export function createRanker() {
-  let masks, scores, purposeScores, found;
+  let tally = createTally(0);
 
-  function clear(size) {
-    if (!masks || masks.length < size) {
-      [masks, found] = [new Int32Array(size), new Int32Array(size)];
-      [scores, purposeScores] = [new Float32Array(size), new Float32Array(size)];
-    } else for (const array of [masks, scores, purposeScores]) array.fill(0);
-  }
-
-  /** Fills `found` with the products that have the most of the `subject` words, if enough. */
-  function select(products, subject, goods, allowPartial) {
-    const wanted = countBits(subject);
-    let most = allowPartial ? Math.ceil(wanted / 2) : wanted;
-    let count = 0;
-    for (let slot = 0; slot < products.length; slot++) {
-      if (masks[slot] === 0) continue;
-      const matched = wordsIn(masks[slot]) & subject;
-      // Part of a query will do only if it says what kind of goods: "jumbo PEN", not "OFFICE chair".
-      if (matched !== subject && !((masks[slot] >> 1) & goods)) continue;
-      const words = matched === subject ? wanted : countBits(matched);
-      if (words < most || products[slot] === null) continue;
-      if (words > most) [most, count] = [words, 0];
-      found[count++] = slot;
-    }
-    return count;
-  }
-
-  function dropWeak(count) {
-    let best = 0;
-    for (let at = 0; at < count; at++) best = Math.max(best, scores[found[at]]);
-    let kept = 0;
-    for (let at = 0; at < count; at++) {
-      const slot = found[at];
-      if (scores[slot] < best * WORTH_SHOWING) continue;
-      scores[slot] += purposeScores[slot] * WEIGHT.purpose;
-      found[kept++] = slot;
-    }
-    return kept;
+  function clearTally(size) {
+    if (tally.masks.length < size) tally = createTally(size);
+    for (const array of [tally.masks, tally.scores, tally.purposeScores]) array.fill(0);
+    tally.count = 0;
   }
 
   /** The words before a purpose choose the products; the purpose only orders them. */
   return function rank(parts, productIndex, categoryIndex, { allowPartial }) {
     if (!parts.length) return [];
     const { products } = productIndex;
-    clear(products.length);
-    parts.forEach((part, at) => {
-      const [own, category] = [ownBit(at), ownBit(at) << 1];
-      const totals = part.isPurpose ? purposeScores : scores;
-      for (const { slots, weight, isCategory } of sourcesOf(part, productIndex, categoryIndex))
-        if (isCategory) addScores(slots, weight, category, own, masks, totals);
-        else addScores(slots, weight, own, category, masks, totals);
+    const words = parts.map((part, at) => {
+      const sources = sourcesOf(part, productIndex, categoryIndex);
+      const { isPurpose } = part;
+      return { sources, isPurpose, bit: ownBit(at), rarity: rarityOf(sources, products.length) };
     });
+    const rarest = Math.max(...words.map(({ rarity }) => rarity));
+
+    // The subject's rarest word goes first: a full match can only be among the slots it reaches.
+    const [first, ...rest] = words.sort((a, b) => a.isPurpose - b.isPurpose || b.rarity - a.rarity);
+    clearTally(products.length);
+    addWord(tally, first, first.rarity / rarest);
+    const candidates = tally.count;
+    for (const word of rest) addWord(tally, word, word.rarity / rarest);
+
     const subject = bitsOf(parts, (part) => !part.isPurpose);
-    const goods = subject & bitsOf(parts, (part) => part.isGoods);
-    const count = dropWeak(select(products, subject, goods, allowPartial));
-    return inOrder(found, count, scores, products);
+    let found = withAllWords(tally, candidates, products, subject);
+    if (!found.length && allowPartial) {
+      const goods = subject & bitsOf(parts, (part) => part.isGoods);
+      const head = bitsOf(parts, (part) => part.isHead);
+      found = withMostWords(tally, products, { subject, goods, head });
+    }
+    return inOrder(found, tally, productIndex);
   };
 }

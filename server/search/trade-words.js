@@ -62,6 +62,8 @@ const MEANS = {
   calculator: 'calci, calsi',
   clay: 'plasticine, play dough',
   crayon: 'wax colour',
+  'square ruled': 'maths notebook, maths copy, checks',
+  'leather cricket': 'season ball, seam ball',
   eco: 'sustainable, environment friendly, environmentally friendly',
   blue: 'neela, nila',
   black: 'kala',

@@ -9,6 +9,9 @@ export const DIMENSIONS = 100;
 export const ROW_BYTES = DIMENSIONS + 1;
 export const SCALE = 256;
 
+// Rows run from the commonest word to the rarest.
+const COMMON_WORDS = 30_000;
+
 /** The cosine between two rows. */
 export function similarity(table, row, otherRow) {
   const start = row * ROW_BYTES;
@@ -24,8 +27,9 @@ export async function loadWordVectors() {
   const rows = new Map();
   for (const word of text.split('\n')) rows.set(word, rows.size);
   return {
-    /** Rows run from the commonest word to the rarest. Undefined for an unknown word. */
+    /** Undefined for an unknown word. Words arrive singular, and some are known only as plurals. */
     rowOf: (word) => rows.get(word) ?? rows.get(`${word}s`),
+    isCommon: (word) => rows.get(word) < COMMON_WORDS || rows.get(`${word}s`) < COMMON_WORDS,
     similarity: (row, otherRow) => similarity(table, row, otherRow),
     /** How similar the word is to the edge of its own neighbourhood in everyday English. */
     reach: (row) => table[row * ROW_BYTES + DIMENSIONS] / 100,

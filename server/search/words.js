@@ -3,13 +3,23 @@
 const set = (words) => new Set(words.split(' '));
 
 /** Words that start a query's purpose: "pen FOR exams", "something TO cut paper". */
-export const PURPOSE_WORDS = set('for to with that which in on at');
+export const PURPOSE_WORDS = set('for to with that which in on at under below above');
 
 /** Words that say nothing about the goods. */
-export const FILLER_WORDS = set(
+const FILLER_WORDS = set(
   'a an the and or of by from is are it its i me my we our you your some any can do does ' +
     'need want buy show find looking please something anything thing stuff item product ' +
-    'good best nice cheap quality bulk wholesale use used ka ki ke wala wali',
+    'good best nice cheap quality bulk wholesale use used ka ki ke wala wali ' +
+    'stationery supply material accessory equipment tool device',
+);
+
+export const isSmall = (word) => FILLER_WORDS.has(word) || PURPOSE_WORDS.has(word);
+
+/** Everyday words of any order: a product that has one comes first, but none has to. */
+export const GENERAL_WORDS = set(
+  'make keep put get hold take give carry help very new old big small large little long short ' +
+    'thick thin heavy light strong sturdy durable easy simple safe fancy special regular ' +
+    'pack packet dozen set price rate rupee rs online',
 );
 
 // Numbers part from letters, so "0.5mm" and "0.5 mm" agree; "A4" is put together again as a pair.
