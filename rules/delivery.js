@@ -4,3 +4,7 @@ export const deliveryProblem = (code, record) =>
 
 /** The states that an address at this pincode can be in. */
 export const statesOfPincode = (record) => [record.state, ...record.otherStates];
+
+/** The place of supply: the address's state while its pincode's record allows it, else the record's. */
+export const deliveryStateOf = (address, record) =>
+  !record || statesOfPincode(record).includes(address.state) ? address.state : record.state;

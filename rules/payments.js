@@ -32,8 +32,9 @@ export function enterReference(order, reference, now) {
 const resumedClock = (order, now) =>
   order.clockLeftMs === null ? {} : { payBy: iso(now + order.clockLeftMs), clockLeftMs: null };
 
+/** Null when nothing is due online, since the failure then changes nothing. */
 export function failPayment(order, now) {
-  if (!isPayable(order)) return { changes: {}, refundPaise: 0 };
+  if (!isPayable(order)) return null;
   const first = order.status === 'placed' && order.firstFailedAt === null;
   const clock = first
     ? { firstFailedAt: iso(now), payBy: iso(now + RETRY_WINDOW), clockLeftMs: null }

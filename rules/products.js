@@ -62,3 +62,6 @@ export function priceProblems({ unitPricePaise, gstRatePct, mrpPaise, slabs }) {
 
 /** SKUs are unique within a brand, whatever their letter case. */
 export const skuKey = (sku) => sku.trim().toUpperCase();
+
+/** A product of an archived brand is archived with it. */
+export const asSold = (product, brand) => (brand.active ? product : { ...product, active: false });

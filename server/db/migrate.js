@@ -1,0 +1,10 @@
+import { Migrator } from 'kysely';
+import * as initial from './migrations/001-initial.js';
+
+const MIGRATIONS = { '001-initial': initial };
+
+export async function migrate(db) {
+  const migrator = new Migrator({ db, provider: { getMigrations: async () => MIGRATIONS } });
+  const { error } = await migrator.migrateToLatest();
+  if (error) throw error;
+}

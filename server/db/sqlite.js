@@ -1,0 +1,38 @@
+import { mkdirSync } from 'node:fs';
+import path from 'node:path';
+import Database from 'better-sqlite3';
+import { CompiledQuery, Kysely, SqliteDialect, SqliteDriver } from 'kysely';
+import { LRUCache } from 'lru-cache';
+
+export function connectSqlite(file) {
+  mkdirSync(path.dirname(file), { recursive: true, mode: 0o700 });
+  const sqlite = new Database(file);
+  sqlite.pragma('journal_mode = WAL');
+  sqlite.pragma('synchronous = FULL');
+  sqlite.pragma('foreign_keys = ON');
+
+  const statements = new LRUCache({ max: 300, memoMethod: (text) => sqlite.prepare(text) });
+  const config = {
+    database: { prepare: (text) => statements.memo(text), close: () => sqlite.close() },
+  };
+
+  class Driver extends SqliteDriver {
+    // A plain BEGIN fails, instead of waiting, when another connection is writing.
+    async beginTransaction(connection) {
+      await connection.executeQuery(CompiledQuery.raw('begin immediate'));
+    }
+
+    // SQLite rolls back by itself when the disk is full; a second rollback would hide that error.
+    async rollbackTransaction(connection) {
+      if (sqlite.inTransaction) await super.rollbackTransaction(connection);
+    }
+  }
+
+  class Dialect extends SqliteDialect {
+    createDriver() {
+      return new Driver(config);
+    }
+  }
+
+  return new Kysely({ dialect: new Dialect(config) });
+}

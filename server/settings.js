@@ -1,0 +1,117 @@
+import path from 'node:path';
+import { z } from 'zod';
+import { gstinState } from '#rules/gstin.js';
+import { gstin, text, webAddress } from '#rules/inputs.js';
+
+const number = (fallback, min, max = Number.MAX_SAFE_INTEGER) =>
+  z.coerce.number('must be a number').int().min(min).max(max).default(fallback);
+const list = (item) =>
+  z
+    .string()
+    .transform((value) => value.split(/[\s,;]+/).filter(Boolean))
+    .pipe(z.array(item).min(1));
+const matching = (pattern, example) => z.string().regex(pattern, `must look like ${example}`);
+
+const SERVER = {
+  PORT: number(3000, 0, 65535),
+  HOST: z.string().default('127.0.0.1'),
+  DATA_DIR: z.string().optional(),
+  DATABASE_URL: matching(
+    /^postgres(ql)?:\/\//,
+    'postgres://user:password@host/database',
+  ).optional(),
+  PUBLIC_URL: webAddress.transform((url) => new URL(url).origin).optional(),
+  TRUST_PROXY: z.string().optional(),
+  WEB_DIR: z.string().default(path.join(import.meta.dirname, '../web')),
+  LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
+  RATE_LIMIT_PER_MINUTE: number(1200, 1),
+  MAX_UNPAID_ORDERS: number(3, 1),
+  PAYMENT_CALLBACK_SECRET: z.string().min(1).optional(),
+  GOOGLE_IOS_CLIENT_ID: z.string().optional(),
+};
+
+const BUSINESS = {
+  SELLER_NAME: text('the legal name'),
+  SELLER_ADDRESS: text('the address', 300),
+  SELLER_GSTIN: z.string().pipe(gstin),
+  GOOGLE_WEB_CLIENT_ID: z.string(),
+  STAFF_EMAILS: list(z.email().toLowerCase()),
+  UPI_ID: matching(/^[\w.-]+@[\w.-]+$/, 'name@bank'),
+  BANK_NAME: text('the bank'),
+  BANK_ACCOUNT: matching(/^\d{6,20}$/, '001234567890'),
+  BANK_IFSC: z
+    .string()
+    .toUpperCase()
+    .pipe(matching(/^[A-Z]{4}0[A-Z0-9]{6}$/, 'ABCD0123456')),
+};
+
+const SAMPLE_BUSINESS = {
+  SELLER_NAME: 'Sample Stationery Wholesale',
+  SELLER_ADDRESS: '12 Market Road, Chickpet, Bengaluru 560053',
+  SELLER_GSTIN: '29AAAAA0000A1ZY',
+  UPI_ID: 'sample-shop@invalid',
+  BANK_NAME: 'Sample Bank',
+  BANK_ACCOUNT: '000000000000',
+  BANK_IFSC: 'XXXX0000000',
+};
+
+/** A fault in how the shop was started, to be shown to the operator without a stack. */
+export class StartError extends Error {}
+
+function parse(schema, env) {
+  const result = schema.safeParse(env);
+  if (result.success) return result.data;
+  const problems = result.error.issues.map(({ path: [name], message }) =>
+    env[name] === undefined ? `  ${name} is not set` : `  ${name}: ${message}`,
+  );
+  throw new StartError(['Check these settings:', ...problems].join('\n'));
+}
+
+const given = (env) =>
+  Object.fromEntries(
+    Object.entries(env)
+      .map(([name, value]) => [name, value?.trim()])
+      .filter(([, value]) => value),
+  );
+
+/** Where the data is. That is all a command needs if it does not serve. */
+export function readStorage(env, { demo }) {
+  const { DATA_DIR, DATABASE_URL } = parse(z.object(SERVER), given(env));
+  const folder = DATA_DIR ?? path.join('data', demo ? 'sample' : 'shop');
+  return { url: DATABASE_URL, file: path.resolve(folder, 'shop.sqlite') };
+}
+
+export function readSettings(env, { demo }) {
+  const business = demo ? z.object(BUSINESS).partial() : z.object(BUSINESS);
+  const values = parse(business.extend(SERVER), { ...(demo && SAMPLE_BUSINESS), ...given(env) });
+  return {
+    demo,
+    port: values.PORT,
+    host: values.HOST,
+    storage: readStorage(env, { demo }),
+    publicUrl: values.PUBLIC_URL,
+    trustProxy: values.TRUST_PROXY ?? false,
+    webDir: path.resolve(values.WEB_DIR),
+    logLevel: values.LOG_LEVEL,
+    rateLimitPerMinute: values.RATE_LIMIT_PER_MINUTE,
+    maxUnpaidOrders: values.MAX_UNPAID_ORDERS,
+    callbackSecret: values.PAYMENT_CALLBACK_SECRET,
+    staffEmails: new Set(values.STAFF_EMAILS),
+    google: {
+      webClientId: values.GOOGLE_WEB_CLIENT_ID ?? null,
+      iosClientId: values.GOOGLE_IOS_CLIENT_ID ?? null,
+    },
+    seller: {
+      name: values.SELLER_NAME,
+      address: values.SELLER_ADDRESS,
+      gstin: values.SELLER_GSTIN,
+      state: gstinState(values.SELLER_GSTIN),
+    },
+    payee: {
+      upiId: values.UPI_ID,
+      bankName: values.BANK_NAME,
+      account: values.BANK_ACCOUNT,
+      ifsc: values.BANK_IFSC,
+    },
+  };
+}
