@@ -1,0 +1,56 @@
+import { z } from 'zod';
+import { BUYER_TYPES } from '#rules/inputs.js';
+import { moment, paise } from '../http/schemas.js';
+
+export const role = z.enum(['buyer', 'staff']);
+
+export const userSchema = z.object({
+  id: z.string(),
+  authSubject: z.string(),
+  email: z.string(),
+  role,
+  createdAt: moment,
+});
+
+export const sessionSchema = z.object({ token: z.string(), role, user: userSchema });
+
+export const addressSchema = z.object({
+  id: z.string(),
+  userId: z.string(),
+  label: z.string(),
+  line1: z.string(),
+  line2: z.string().nullable(),
+  city: z.string(),
+  state: z.string(),
+  pincode: z.string(),
+});
+
+const business = {
+  businessName: z.string(),
+  buyerType: z.enum(BUYER_TYPES),
+  state: z.string(),
+  phone: z.string(),
+};
+
+const account = z.object({
+  userId: z.string(),
+  gstin: z.string().nullable(),
+  gstinHint: z.string().nullable(),
+  creditApproved: z.boolean(),
+  creditLimitPaise: paise,
+  outstandingPaise: paise,
+});
+
+export const profileSchema = account.extend({
+  ...business,
+  billingAddressId: z.string(),
+  billingAddress: addressSchema,
+});
+
+/** An account as staff see it. Its business fields are null until it has a profile. */
+export const buyerSchema = account.extend({
+  email: z.string(),
+  ...Object.fromEntries(Object.entries(business).map(([name, field]) => [name, field.nullable()])),
+});
+
+export const notificationsSchema = z.object({ orders: z.boolean(), payments: z.boolean() });

@@ -1,0 +1,111 @@
+// The whole catalogue is held in memory and follows the database, so browsing asks it nothing.
+import { asSold } from '#rules/products.js';
+import { sectionFromRow } from '../offers/records.js';
+import { productFromRow, recordFromRow } from './records.js';
+
+const LOAD_BATCH = 2000;
+
+async function loadTable(db, table, apply) {
+  for (let after = ''; ;) {
+    const rows = await db
+      .selectFrom(table)
+      .selectAll()
+      .where('id', '>', after)
+      .orderBy('id')
+      .limit(LOAD_BATCH)
+      .execute();
+    if (rows.length === 0) return;
+    apply(rows);
+    after = rows.at(-1).id;
+  }
+}
+
+/**
+ * Gives `categories`, `brands`, `products` and `sections`, each a Map by id that includes archived
+ * records. An edit replaces a product; a sale changes its `stock` in place.
+ */
+export async function openCatalogue(store) {
+  const tables = {
+    categories: new Map(),
+    brands: new Map(),
+    products: new Map(),
+    sections: new Map(),
+  };
+  const { brands, products } = tables;
+  const revisions = {
+    categories: new Map(),
+    brands: new Map(),
+    products: new Map(),
+    sections: new Map(),
+  };
+  const editRevisions = new Map();
+  const listeners = [];
+  const views = new Map();
+
+  const read = {
+    categories: recordFromRow,
+    brands: recordFromRow,
+    products: productFromRow,
+    sections: sectionFromRow,
+  };
+
+  function apply(table, rows) {
+    const edited = [];
+    for (const row of rows) {
+      revisions[table].set(row.id, row.revision);
+      if (table === 'products') {
+        if (editRevisions.get(row.id) === row.editRevision) {
+          products.get(row.id).stock = row.stock;
+          continue;
+        }
+        editRevisions.set(row.id, row.editRevision);
+      }
+      const record = read[table](row);
+      tables[table].set(row.id, record);
+      edited.push(record);
+    }
+    if (edited.length === 0 || table === 'sections') return;
+    views.clear();
+    for (const listener of listeners)
+      listener({ products: [], brands: [], categories: [], [table]: edited });
+  }
+
+  for (const table of Object.keys(tables)) {
+    await loadTable(store.db, table, (rows) => apply(table, rows));
+    store.watch(table, (rows) => apply(table, rows));
+  }
+
+  const isListed = (product) => product.active && brands.get(product.brandId)?.active === true;
+
+  /** Keeps `build()` under `name` until a category, brand or product is edited. */
+  function view(name, build) {
+    if (!views.has(name)) views.set(name, build());
+    return views.get(name);
+  }
+
+  const all = () =>
+    view('all', () => [...products.values()].sort((a, b) => (a.id < b.id ? -1 : 1)));
+
+  function byBrand() {
+    const groups = new Map([...brands.keys()].map((id) => [id, []]));
+    for (const product of all()) groups.get(product.brandId).push(product);
+    return groups;
+  }
+
+  return {
+    ...tables,
+    revisions,
+    editRevisions,
+    isListed,
+    view,
+    all,
+    /** A brand's products, archived ones included. */
+    ofBrand: (brandId) => view('byBrand', byBrand).get(brandId) ?? [],
+    /** A product as a cart sees it, or undefined. */
+    productOf(id) {
+      const product = products.get(id);
+      return product && asSold(product, brands.get(product.brandId));
+    },
+    onEdit: (listener) => listeners.push(listener),
+  };
+}
