@@ -1,0 +1,103 @@
+import { editCart, MAX_CART_LINES, priceCart } from '#rules/cart.js';
+import { formatCount } from '#rules/money.js';
+import { liveSections } from '#rules/offers.js';
+import { planReorder } from '#rules/reorder.js';
+import { upsert } from '../db/rows.js';
+import { withClaims } from '../offers/claims.js';
+import { refusal } from '../refusal.js';
+import { readShopper } from './shopper.js';
+
+/** What the rules need to price these lines' products for this shopper, now. */
+export async function marketFor(shop, db, shopper, lines) {
+  const now = shop.now();
+  const { seller } = shop.settings;
+  const live = liveSections([...shop.catalogue.sections.values()], now);
+  const isOffered = (section, productId) => Object.hasOwn(section.offerPricePaise, productId);
+  const offered = [...new Set(lines.map((line) => line.productId))].filter((id) =>
+    live.some((section) => isOffered(section, id)),
+  );
+  const sections = live.filter((section) => offered.some((id) => isOffered(section, id)));
+  const deliveryState = shopper.address?.state ?? seller.state;
+  return {
+    now,
+    productOf: shop.catalogue.productOf,
+    sections: await withClaims(db, sections, shopper.buyer, offered),
+    deliveryState,
+    sameState: deliveryState === seller.state,
+  };
+}
+
+const priced = (cart, market) => ({
+  ...cart,
+  ...priceCart(cart.items, market),
+  deliveryState: market.deliveryState,
+  sameState: market.sameState,
+});
+
+export const storeCart = (tx, userId, { version, items }) =>
+  upsert(tx, 'carts', 'userId', [{ userId, version, items: JSON.stringify(items) }]);
+
+export async function readCart(shop, userId, choices) {
+  await shop.store.catchUp();
+  const shopper = await readShopper(shop.store.db, userId, choices);
+  const { cart } = shopper;
+  const market = await marketFor(shop, shop.store.db, shopper, cart.items);
+  return {
+    ...priced(cart, market),
+    products: cart.items.map((item) => market.productOf(item.productId)),
+  };
+}
+
+const contents = (items) => items.map(({ productId, qty }) => `${productId} ${qty}`).join();
+
+/** The version moves only when the goods do, so an edit that is sent twice changes nothing. */
+async function applyEdit(tx, { buyer, cart: before }, edit, market) {
+  const items = editCart(before.items, edit, market);
+  if (items.length > MAX_CART_LINES) {
+    throw refusal(
+      'invalid_input',
+      `A cart holds ${formatCount(MAX_CART_LINES)} products. Order these first, or remove some.`,
+    );
+  }
+  const cart = {
+    version: before.version + Number(contents(items) !== contents(before.items)),
+    items,
+  };
+  await storeCart(tx, buyer.userId, cart);
+  return priced(cart, market);
+}
+
+function checkProductsExist({ catalogue }, edit) {
+  const lines = edit.lines
+    .filter(({ productId, qty }) => qty > 0 && !catalogue.products.has(productId))
+    .map(({ productId }) => ({
+      productId,
+      code: 'not_found',
+      message: 'There is no such product.',
+    }));
+  if (lines.length > 0)
+    throw refusal('invalid_input', `There is no product with the id ${lines[0].productId}.`, {
+      lines,
+    });
+}
+
+export const changeCart = (shop, userId, edit) =>
+  shop.store.write(async (tx) => {
+    checkProductsExist(shop, edit);
+    const shopper = await readShopper(tx.db, userId, edit);
+    return applyEdit(
+      tx,
+      shopper,
+      edit,
+      await marketFor(shop, tx.db, shopper, [...shopper.cart.items, ...edit.lines]),
+    );
+  });
+
+/** Sets an order's quantities in the cart, and says what has changed since. */
+export const reorder = (shop, order) =>
+  shop.store.write(async (tx) => {
+    const shopper = await readShopper(tx.db, order.userId);
+    const market = await marketFor(shop, tx.db, shopper, [...shopper.cart.items, ...order.lines]);
+    const { lines, changes } = planReorder(order.lines, market);
+    return { added: lines.length, changes, cart: await applyEdit(tx, shopper, { lines }, market) };
+  });

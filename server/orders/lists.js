@@ -1,0 +1,79 @@
+import { isOpen, ORDER_STATUSES, quantitiesOf } from '#rules/orders.js';
+import { contains, countRows } from '../db/rows.js';
+import { page } from '../http/schemas.js';
+import { allOrders, orderCodec, readOrders, statusCounter } from './records.js';
+
+const PURCHASE_HISTORY_ORDERS = 100;
+
+const readPage = (query, { limit, cursor }) => readOrders(query.limit(limit).offset(cursor));
+
+export async function ordersOfBuyer(db, userId, query) {
+  const own = allOrders(db)
+    .where('userId', '=', userId)
+    .$if(Boolean(query.idempotencyKey), (all) =>
+      all.where('idempotencyKey', '=', query.idempotencyKey),
+    );
+  return page(await readPage(own.orderBy('serial', 'desc'), query), await countRows(own), query);
+}
+
+async function statusCounts(db) {
+  const rows = await db
+    .selectFrom('counters')
+    .selectAll()
+    .where('name', 'in', ORDER_STATUSES.map(statusCounter))
+    .execute();
+  return Object.fromEntries(
+    ORDER_STATUSES.map((status) => [
+      status,
+      rows.find(({ name }) => name === statusCounter(status))?.value ?? 0,
+    ]),
+  );
+}
+
+/**
+ * Work to do comes oldest first, led by payments to check; finished orders come newest first.
+ * A search by order number, business, invoice number or payment reference looks in every status.
+ */
+export async function orderQueue(db, query) {
+  const { status, q } = query;
+  const counts = await statusCounts(db);
+  if (q) {
+    const matching = allOrders(db).where(
+      contains(['number', 'businessName', 'invoiceNo', 'paymentReference'], q),
+    );
+    return {
+      ...page(
+        await readPage(matching.orderBy('serial', 'desc'), query),
+        await countRows(matching),
+        query,
+      ),
+      counts,
+    };
+  }
+  const inStatus = allOrders(db).where('status', '=', status);
+  const queue = isOpen({ status })
+    ? inStatus.orderBy('awaitingCheck', 'desc').orderBy('serial')
+    : inStatus.orderBy('awaitingCheck').orderBy('serial', 'desc');
+  return { ...page(await readPage(queue, query), counts[status], query), counts };
+}
+
+/** Each product in the buyer's recent orders that stand, most recently bought first. */
+export async function purchasesOf(db, userId) {
+  const rows = await db
+    .selectFrom('orders')
+    .select(['id', 'createdAt', 'lines'])
+    .where('userId', '=', userId)
+    .where('status', '<>', 'cancelled')
+    .orderBy('serial', 'desc')
+    .limit(PURCHASE_HISTORY_ORDERS)
+    .execute();
+  const purchases = new Map();
+  for (const { id: orderId, createdAt: orderedAt, lines } of rows.map(orderCodec.fromRow)) {
+    for (const [productId, qty] of quantitiesOf(lines)) {
+      if (!purchases.has(productId))
+        purchases.set(productId, { productId, qty, orderId, orderedAt, times: 0 });
+      purchases.get(productId).times++;
+    }
+  }
+  return [...purchases.values()];
+}

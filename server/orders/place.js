@@ -1,0 +1,193 @@
+import { priceCart } from '#rules/cart.js';
+import { deliveryProblem } from '#rules/delivery.js';
+import { formatRupees } from '#rules/money.js';
+import { offersFor } from '#rules/offers.js';
+import { orderNumber, orderPeriod, quantitiesOf } from '#rules/orders.js';
+import { creditProblem, firstDeadline } from '#rules/payments.js';
+import { quantityViolation } from '#rules/quantities.js';
+import { iso } from '#rules/time.js';
+import { readAddress } from '../accounts/addresses.js';
+import { marketFor, storeCart } from '../cart/cart.js';
+import { readShopper } from '../cart/shopper.js';
+import { moveStock } from '../catalogue/records.js';
+import { count, countRows, newId } from '../db/rows.js';
+import { takeClaims } from '../offers/claims.js';
+import { outstandingOf } from '../payments/credit.js';
+import { refusal, refuseIf } from '../refusal.js';
+import { billingFor } from './billing.js';
+import { allOrders, orderCodec, readOrders, statusCounter } from './records.js';
+
+// Orders sort by `serial`, which is the period followed by the number within it.
+const SERIALS_PER_PERIOD = 1e9;
+
+/** How each broken rule of a cart refuses an order, most telling first. */
+const VIOLATIONS = [
+  ['insufficient_stock', 'insufficient_stock', 'Some lines ask for more than is in stock.'],
+  ['unavailable', 'cart_changed', 'Some products in the cart are no longer sold.'],
+  [
+    'invalid_quantity',
+    'invalid_quantity',
+    'Some quantities are not whole packs or are under the minimum.',
+  ],
+];
+
+const linesOf = (remarks) =>
+  remarks.map(({ productId, code, message }) => ({ productId, code, message }));
+
+function refuseViolations(violations) {
+  for (const [cause, code, message] of VIOLATIONS) {
+    const broken = violations.filter((violation) => violation.code === cause);
+    if (broken.length > 0) throw refusal(code, message, { lines: linesOf(broken) });
+  }
+  refuseIf(violations[0]);
+}
+
+function checkBill({ totalPaise, violations, notices }, expectedTotalPaise) {
+  const moved = totalPaise !== expectedTotalPaise;
+  // When a new price is what broke a rule, the price is the news.
+  if (!moved || notices.length === 0) refuseViolations(violations);
+  if (moved) {
+    throw refusal(
+      'price_changed',
+      `The total is now ${formatRupees(totalPaise)}. Check the cart before you order.`,
+      { lines: linesOf(notices) },
+    );
+  }
+}
+
+async function checkPaymentMethod(shop, db, { buyer, credit }, paymentMethod, totalPaise) {
+  if (paymentMethod === 'credit') {
+    return refuseIf(
+      creditProblem(
+        { ...credit, outstandingPaise: await outstandingOf(db, buyer.userId) },
+        totalPaise,
+      ),
+    );
+  }
+  const unpaid = await countRows(
+    allOrders(db)
+      .where('userId', '=', buyer.userId)
+      .where('paymentStatus', 'in', ['pending', 'failed'])
+      .where('paymentMethod', '=', 'online')
+      .where('status', '=', 'placed'),
+  );
+  if (unpaid >= shop.settings.maxUnpaidOrders) {
+    throw refusal(
+      'too_many_unpaid',
+      `You have ${unpaid} unpaid ${unpaid === 1 ? 'order' : 'orders'}. Pay or cancel one first.`,
+    );
+  }
+}
+
+/** The catalogue in memory does not know of orders earlier in this commit, so the database decides. */
+async function takeStock(tx, lines, market) {
+  const quantities = quantitiesOf(lines);
+  const short = (await moveStock(tx, quantities, -1)).filter(({ stock }) => stock < 0);
+  refuseViolations(
+    short.map(({ id, stock }) =>
+      quantityViolation(
+        { ...market.productOf(id), stock: stock + quantities.get(id) },
+        quantities.get(id),
+        offersFor(id, market.sections),
+      ),
+    ),
+  );
+}
+
+async function nextNumber(tx, now) {
+  const period = orderPeriod(now);
+  const counter = `order number ${period}`;
+  const { [counter]: serial } = await count(tx, { [counter]: 1, [statusCounter('placed')]: 1 });
+  return {
+    number: orderNumber(period, serial),
+    serial: Number(period) * SERIALS_PER_PERIOD + serial,
+  };
+}
+
+const holdsSetAsidePacks = (lines, sections) =>
+  lines.some(
+    (line) =>
+      sections.find(({ id }) => id === line.offerSectionId)?.allocationPacks[line.productId] !==
+      undefined,
+  );
+
+async function place(shop, tx, userId, request) {
+  const { idempotencyKey, paymentMethod } = request;
+  const [earlier] = await readOrders(
+    allOrders(tx.db).where('userId', '=', userId).where('idempotencyKey', '=', idempotencyKey),
+  );
+  if (earlier) return earlier;
+
+  const shopper = await readShopper(tx.db, userId, request);
+  const { profile, cart, address, pincodeRecord } = shopper;
+  if (!profile) throw refusal('invalid_input', 'Save your business profile before you order.');
+  if ((request.cartVersion ?? cart.version) !== cart.version) {
+    throw refusal('cart_changed', 'Your cart has changed. Check it before you order.');
+  }
+  refuseIf(deliveryProblem(address.pincode, pincodeRecord));
+  const billingSnapshot =
+    address.id === profile.billingAddressId
+      ? address
+      : await readAddress(tx.db, userId, profile.billingAddressId);
+  const billing = billingFor(
+    request.gstin === undefined ? profile.gstin : request.gstin,
+    billingSnapshot,
+    address,
+  );
+
+  const market = await marketFor(shop, tx.db, shopper, cart.items);
+  const priced = priceCart(cart.items, market);
+  checkBill(priced, request.expectedTotalPaise);
+  const { violations, notices, savedPaise, ...bill } = priced;
+  await checkPaymentMethod(shop, tx.db, shopper, paymentMethod, bill.totalPaise);
+  await takeStock(tx, bill.lines, market);
+
+  const createdAt = iso(market.now);
+  const online = paymentMethod === 'online';
+  const order = {
+    id: newId(),
+    ...(await nextNumber(tx, market.now)),
+    userId,
+    idempotencyKey,
+    createdAt,
+    status: 'placed',
+    businessName: profile.businessName,
+    phone: profile.phone,
+    billingSnapshot,
+    addressSnapshot: address,
+    ...billing,
+    sameState: market.sameState,
+    deliveryDays: pincodeRecord.deliveryDays,
+    ...bill,
+    paymentMethod,
+    paymentStatus: 'pending',
+    paidPaise: 0,
+    refundedPaise: 0,
+    paymentReference: null,
+    awaitingCheck: false,
+    payBy: online
+      ? firstDeadline(market.now, holdsSetAsidePacks(bill.lines, market.sections))
+      : null,
+    clockLeftMs: null,
+    firstFailedAt: null,
+    rateChange: null,
+    trackingNo: null,
+    cancelReason: null,
+    invoiceNo: null,
+    timeline: [
+      {
+        status: 'placed',
+        at: createdAt,
+        note: online ? 'To be paid online.' : 'On credit, for the shop to approve.',
+      },
+    ],
+  };
+  await tx.db.insertInto('orders').values(orderCodec.toRow(order)).execute();
+  await takeClaims(tx, order, profile.gstin);
+  await storeCart(tx, userId, { version: cart.version + 1, items: [] });
+  return order;
+}
+
+/** Turns the cart into an order, checking everything again. One key always gives the same order. */
+export const placeOrder = (shop, userId, request) =>
+  shop.store.write((tx) => place(shop, tx, userId, request));

@@ -1,0 +1,75 @@
+// An invoice must carry the GST rate in force when the goods leave, which may not be the one ordered at.
+import { retax } from '#rules/gst.js';
+import { formatRupees } from '#rules/money.js';
+import { settle } from '#rules/payments.js';
+import { refusal } from '../refusal.js';
+import { changeOrder, readOrder } from './records.js';
+
+/** Null if no rate changed; otherwise the `changedLines` and the `bill` at today's rates. */
+function rateChangeOf({ catalogue }, order) {
+  const rateOf = (line) => catalogue.products.get(line.productId).gstRatePct;
+  const changed = new Map(
+    order.lines
+      .filter((line) => line.gstRatePct !== rateOf(line))
+      .map((line) => [line.productId, line]),
+  );
+  if (changed.size === 0) return null;
+  return {
+    changedLines: [...changed.values()].map((line) => ({
+      productId: line.productId,
+      code: 'rate_changed',
+      message: `GST on ${line.name} went from ${line.gstRatePct}% to ${rateOf(line)}%.`,
+    })),
+    bill: retax(order.lines, rateOf, order.sameState),
+  };
+}
+
+function applyBill(tx, order, bill, now) {
+  const { changes, refundPaise } = settle(bill.totalPaise, order.paidPaise);
+  const refund = refundPaise > 0 ? ` ${formatRupees(refundPaise)} will be refunded.` : '';
+  return changeOrder(tx, order, {
+    changes: { ...bill, ...changes, rateChange: null },
+    refundPaise,
+    note: `GST was worked out again at today's rates: the total is ${formatRupees(bill.totalPaise)}, not ${formatRupees(order.totalPaise)}.${refund}`,
+    now,
+  });
+}
+
+/**
+ * Brings an order that is about to ship to today's rates, or asks its buyer to accept a higher total.
+ * Gives the refusal that stops this attempt, to be thrown once those changes are committed, or null.
+ */
+export async function stopForRateChange(shop, tx, order) {
+  const rateChange = rateChangeOf(shop, order);
+  if (!rateChange) return null;
+  const { changedLines: lines, bill } = rateChange;
+  const total = formatRupees(bill.totalPaise);
+  if (bill.totalPaise <= order.totalPaise) {
+    await applyBill(tx, order, bill, shop.now());
+    return refusal(
+      'rate_changed',
+      `A GST rate changed, and the order's total is now ${total}. Ship it again to go ahead.`,
+      { lines },
+    );
+  }
+  if (JSON.stringify(order.rateChange) !== JSON.stringify(rateChange)) {
+    const note = `A GST rate went up, making the total ${total}. Accept it or cancel the order.`;
+    await changeOrder(tx, order, { changes: { rateChange }, note, now: shop.now() });
+  }
+  return refusal(
+    'rate_changed',
+    `A GST rate went up. The order waits until the buyer accepts the new total of ${total}.`,
+    { lines },
+  );
+}
+
+export const acceptRateChange = (shop, session, orderId, expectedTotalPaise) =>
+  shop.store.write(async (tx) => {
+    const order = await readOrder(tx.db, orderId, { ...session, role: 'buyer' });
+    if (!order.rateChange)
+      throw refusal('invalid_transition', 'This order has no new total to accept.');
+    const { bill } = order.rateChange;
+    if (bill.totalPaise !== expectedTotalPaise)
+      throw refusal('price_changed', `The new total is ${formatRupees(bill.totalPaise)}.`);
+    return applyBill(tx, order, bill, shop.now());
+  });

@@ -1,0 +1,125 @@
+import { z } from 'zod';
+import { amountPaise, gstin, id, optionalText, text } from '#rules/inputs.js';
+import { PAYMENT_METHODS } from '#rules/orders.js';
+import { reorder } from '../cart/cart.js';
+import { cartSchema, remark } from '../cart/schemas.js';
+import {
+  idParams as params,
+  listOf,
+  moment,
+  pageQuery,
+  route,
+  wholeList,
+} from '../http/schemas.js';
+import { correctGstin } from './billing.js';
+import { cancelOrder } from './cancel.js';
+import { ordersOfBuyer, purchasesOf } from './lists.js';
+import { placeOrder } from './place.js';
+import { acceptRateChange } from './rate-change.js';
+import { readOrder } from './records.js';
+import { orderHandlers, orderSchema as gives } from './view.js';
+
+const idempotencyKey = text('an Idempotency-Key header', 200);
+
+const orderInput = z.object({
+  addressId: id,
+  gstin: gstin.describe("Null for a B2C invoice; left out, the profile's"),
+  paymentMethod: z.enum(PAYMENT_METHODS),
+  expectedTotalPaise: amountPaise,
+  cartVersion: z.int().nullish(),
+});
+
+const purchaseSchema = z.object({
+  productId: z.string(),
+  qty: z.int(),
+  orderId: z.string(),
+  orderedAt: moment,
+  times: z.int(),
+});
+
+export async function orderRoutes(app, { shop }) {
+  const { db } = shop.store;
+  const { one, many } = orderHandlers(shop);
+
+  app.post(
+    '/orders',
+    route('Place the cart as an order', {
+      headers: z.looseObject({ 'idempotency-key': idempotencyKey }),
+      body: orderInput,
+      gives,
+    }),
+    one(({ session, headers, body }) =>
+      placeOrder(shop, session.userId, { ...body, idempotencyKey: headers['idempotency-key'] }),
+    ),
+  );
+
+  app.get(
+    '/orders',
+    route('Your orders, newest first', {
+      querystring: pageQuery.extend({
+        idempotencyKey: idempotencyKey.optional().describe('Finds an order whose reply was lost'),
+      }),
+      gives: listOf(gives),
+    }),
+    many(({ session, query }) => ordersOfBuyer(db, session.userId, query)),
+  );
+
+  app.get(
+    '/orders/:id',
+    route('An order; staff may read any', { params, gives }),
+    one((request) => readOrder(db, request.params.id, request.session)),
+  );
+
+  app.post(
+    '/orders/:id/cancel',
+    route('Cancel your order', {
+      params,
+      body: z.object({ reason: optionalText(300) }).nullish(),
+      gives,
+    }),
+    one((request) =>
+      cancelOrder(shop, request.session, request.params.id, {
+        role: 'buyer',
+        reason: request.body?.reason ?? 'Cancelled by the buyer',
+      }),
+    ),
+  );
+
+  app.put(
+    '/orders/:id/gstin',
+    route('Correct the GSTIN until the order ships; staff may too', {
+      params,
+      body: z.object({ gstin: gstin.nonoptional() }),
+      gives,
+    }),
+    one((request) => correctGstin(shop, request.session, request.params.id, request.body.gstin)),
+  );
+
+  app.post(
+    '/orders/:id/accept-rate-change',
+    route('Accept a total raised by a new GST rate', {
+      params,
+      body: z.object({ expectedTotalPaise: amountPaise }),
+      gives,
+    }),
+    one((request) =>
+      acceptRateChange(shop, request.session, request.params.id, request.body.expectedTotalPaise),
+    ),
+  );
+
+  app.post(
+    '/orders/:id/reorder',
+    route("Put an order's quantities in the cart at today's prices", {
+      params,
+      gives: z.object({ added: z.int(), changes: z.array(remark), cart: cartSchema }),
+    }),
+    async (request) =>
+      reorder(shop, await readOrder(db, request.params.id, { ...request.session, role: 'buyer' })),
+  );
+
+  app.get(
+    '/purchases',
+    route('What you last bought of each product', { gives: listOf(purchaseSchema) }),
+    async ({ session }) => wholeList(await purchasesOf(db, session.userId)),
+  );
+}

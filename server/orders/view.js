@@ -1,0 +1,72 @@
+import { z } from 'zod';
+import { gstinHint } from '#rules/gstin.js';
+import { ORDER_STATUSES, PAYMENT_METHODS, PAYMENT_STATUSES } from '#rules/orders.js';
+import { duePaise, isPayable } from '#rules/payments.js';
+import { addressSchema } from '../accounts/schemas.js';
+import { billSchema, remark } from '../cart/schemas.js';
+import { moment, paise } from '../http/schemas.js';
+import { signedLink } from '../http/signed-links.js';
+import { invoiceLink } from '../invoices/invoices.js';
+
+export const status = z.enum(ORDER_STATUSES);
+const orNull = z.string().nullable();
+
+export const orderSchema = billSchema.extend({
+  id: z.string(),
+  number: z.string(),
+  userId: z.string(),
+  status,
+  createdAt: moment,
+  businessName: z.string(),
+  phone: z.string(),
+  gstinOnInvoice: orNull,
+  gstinHint: orNull,
+  addressSnapshot: addressSchema,
+  billTo: addressSchema,
+  sameState: z.boolean(),
+  deliveryDays: z.int(),
+  paymentMethod: z.enum(PAYMENT_METHODS),
+  paymentStatus: z.enum(PAYMENT_STATUSES),
+  paidPaise: paise,
+  duePaise: paise,
+  refundedPaise: paise,
+  paymentReference: orNull.describe("The buyer's word, not a payment"),
+  awaitingCheck: z.boolean().describe('Staff have yet to check that reference'),
+  payBy: moment.nullable().describe('When it is cancelled if still unpaid'),
+  payUrl: z.string().optional(),
+  rateChange: z
+    .object({ changedLines: z.array(remark), bill: billSchema })
+    .nullable()
+    .describe('A higher total that the buyer has yet to accept'),
+  trackingNo: orNull,
+  cancelReason: orNull,
+  invoiceNo: orNull,
+  invoiceUrl: z.string().optional(),
+  timeline: z.array(
+    z.object({
+      status: status.nullable().describe('Null where the status did not move'),
+      at: moment,
+      note: z.string(),
+    }),
+  ),
+});
+
+export function orderView(shop, request, order) {
+  const { serial, idempotencyKey, billingSnapshot, clockLeftMs, firstFailedAt, ...shown } = order;
+  return {
+    ...shown,
+    gstinHint: gstinHint(order.gstinOnInvoice),
+    duePaise: duePaise(order),
+    ...(isPayable(order) && { payUrl: signedLink(shop, request, `/pay/${order.id}`) }),
+    ...(order.invoiceNo && { invoiceUrl: invoiceLink(shop, request, order.id) }),
+  };
+}
+
+/** Makes a route's handler from a function that gives an order, or a list of them. */
+export const orderHandlers = (shop) => ({
+  one: (handle) => async (request) => orderView(shop, request, await handle(request)),
+  many: (handle) => async (request) => {
+    const list = await handle(request);
+    return { ...list, items: list.items.map((order) => orderView(shop, request, order)) };
+  },
+});

@@ -1,0 +1,17 @@
+/** Credit orders that stand and are not paid in full, shipped ones included. */
+export const unpaidCreditOrders = (db) =>
+  db
+    .selectFrom('orders')
+    .where('paymentStatus', '=', 'pending')
+    .where('paymentMethod', '=', 'credit')
+    .where('status', '<>', 'cancelled');
+
+export const outstanding = (db) =>
+  unpaidCreditOrders(db).select((eb) =>
+    eb.fn.coalesce(eb.fn.sum(eb('totalPaise', '-', eb.ref('paidPaise'))), eb.lit(0)).as('paise'),
+  );
+
+export async function outstandingOf(db, userId) {
+  const { paise } = await outstanding(db).where('userId', '=', userId).executeTakeFirst();
+  return paise;
+}

@@ -1,0 +1,88 @@
+import { EventEmitter } from 'node:events';
+import { z } from 'zod';
+import { id, text } from '#rules/inputs.js';
+import { readNotifications } from '../accounts/users.js';
+import { done, moment, queryNumber, route } from '../http/schemas.js';
+import { status } from '../orders/view.js';
+import { found } from '../refusal.js';
+import { acknowledge, findDevice, forgetDevice, registerDevice } from './devices.js';
+import { eventsAfter } from './events.js';
+
+const MAX_WAIT_SECONDS = 50;
+
+const token = text('the device token', 300);
+
+const eventSchema = z.object({
+  id: z.int(),
+  orderId: id,
+  status,
+  topic: z.enum(['orders', 'payments']),
+  title: z.string(),
+  message: z.string(),
+  createdAt: moment,
+  notify: z.boolean().describe("Whether the buyer's settings want a notification for it"),
+});
+
+export async function pushRoutes(app, { shop }) {
+  const { db } = shop.store;
+  const news = new EventEmitter().setMaxListeners(0);
+  shop.store.watch('events', (events) => events.forEach(({ userId }) => news.emit(userId)));
+  app.addHook('preClose', async () => news.eventNames().forEach((userId) => news.emit(userId)));
+
+  /** Listens before it reads, so that no event falls between the two. */
+  async function nextEvents(userId, after, seconds) {
+    let wake;
+    const woken = new Promise((resolve) => news.once(userId, (wake = resolve)));
+    const timer = setTimeout(wake, seconds * 1000);
+    try {
+      const events = await eventsAfter(db, userId, after);
+      if (events.length > 0) return events;
+      await woken;
+      return await eventsAfter(db, userId, after);
+    } finally {
+      clearTimeout(timer);
+      news.off(userId, wake);
+    }
+  }
+
+  app.post(
+    '/push-tokens',
+    route('Register this device for order events', {
+      body: z.object({ token, platform: text('the platform', 20) }),
+      gives: z.object({ lastEventId: z.int() }),
+    }),
+    ({ session, body }) => registerDevice(shop, { ...body, userId: session.userId }),
+  );
+
+  app.delete(
+    '/push-tokens',
+    route('Stop order events for this device', { querystring: z.object({ token }), gives: done }),
+    async ({ session, query }) => {
+      await forgetDevice(shop, { userId: session.userId, token: query.token });
+      return { ok: true };
+    },
+  );
+
+  app.get(
+    '/events',
+    route("A registered device's next order events, waiting for one if asked", {
+      querystring: z.object({
+        token,
+        after: queryNumber
+          .optional()
+          .describe('The last event handled; it is not sent to this device again'),
+        waitSeconds: queryNumber.max(MAX_WAIT_SECONDS).default(0),
+      }),
+      gives: z.object({ events: z.array(eventSchema) }),
+    }),
+    async ({ session: { userId }, query }) => {
+      const device = { userId, token: query.token };
+      const { lastEventId } = found(await findDevice(db, device), 'device');
+      const after = Math.max(query.after ?? 0, lastEventId);
+      if (after > lastEventId) await acknowledge(shop, device, after);
+      const events = await nextEvents(userId, after, query.waitSeconds);
+      const wanted = await readNotifications(db, userId);
+      return { events: events.map((event) => ({ ...event, notify: wanted[event.topic] })) };
+    },
+  );
+}
