@@ -1,0 +1,95 @@
+import Fastify, { LogController } from 'fastify';
+import { validatorCompiler } from 'fastify-type-provider-zod';
+import { accountRoutes } from './accounts/routes.js';
+import { signInRoutes } from './accounts/sign-in-routes.js';
+import { staffBuyerRoutes } from './accounts/staff-routes.js';
+import { cartRoutes } from './cart/routes.js';
+import { catalogueRoutes } from './catalogue/routes.js';
+import { staffCatalogueRoutes } from './catalogue/staff-routes.js';
+import { guardRoutes } from './http/access.js';
+import { sendError } from './http/errors.js';
+import { publishOpenApi } from './http/openapi.js';
+import { protect } from './http/protection.js';
+import { shopRoutes } from './http/shop-routes.js';
+import { webAppRoutes } from './http/web-app.js';
+import { invoiceRoutes } from './invoices/routes.js';
+import { offerRoutes } from './offers/routes.js';
+import { orderRoutes } from './orders/routes.js';
+import { staffOrderRoutes } from './orders/staff-routes.js';
+import { payPageRoutes } from './payments/pay-page-routes.js';
+import { paymentRoutes } from './payments/routes.js';
+import { pincodeRoutes } from './pincodes/routes.js';
+import { pushRoutes } from './push/routes.js';
+import { notFound } from './refusal.js';
+
+const ROUTES = [
+  shopRoutes,
+  signInRoutes,
+  accountRoutes,
+  staffBuyerRoutes,
+  catalogueRoutes,
+  staffCatalogueRoutes,
+  offerRoutes,
+  pincodeRoutes,
+  cartRoutes,
+  orderRoutes,
+  staffOrderRoutes,
+  paymentRoutes,
+  payPageRoutes,
+  invoiceRoutes,
+  pushRoutes,
+  webAppRoutes,
+];
+
+/** Reads JSON bodies. A call with nothing to say may send none, and the text is kept for signatures. */
+function readJson(app) {
+  const parse = app.getDefaultJsonParser('error', 'error');
+  app.decorateRequest('bodyText', '');
+  app.addContentTypeParser('application/json', { parseAs: 'string' }, (request, text, done) => {
+    request.bodyText = text;
+    parse(request, text || '{}', done);
+  });
+}
+
+/** The shop's HTTP interface, not yet listening. Tests pass a serializer that checks each answer. */
+export async function buildApp(shop, { serializerCompiler = () => JSON.stringify } = {}) {
+  const app = Fastify({
+    loggerInstance: shop.log,
+    logController: new LogController({ disableRequestLogging: true }),
+    trustProxy: shop.settings.trustProxy,
+    frameworkErrors: sendError,
+    requestTimeout: 300_000,
+  });
+  app.setValidatorCompiler(validatorCompiler).setSerializerCompiler(serializerCompiler);
+  app.setErrorHandler(sendError);
+  app.setNotFoundHandler((request, reply) => sendError(notFound('address'), request, reply));
+  readJson(app);
+
+  app.addHook('onSend', (_request, reply, payload, done) => {
+    reply.header('x-server-time', shop.now());
+    if (!reply.hasHeader('cache-control')) reply.header('cache-control', 'no-store');
+    done(null, payload);
+  });
+  // The query is left out of the log: it can hold a link's signature.
+  app.addHook('onResponse', (request, reply, done) => {
+    const [path] = request.url.split('?');
+    const level = request.method === 'GET' && reply.statusCode < 400 ? 'debug' : 'info';
+    request.log[level](
+      {
+        method: request.method,
+        path,
+        status: reply.statusCode,
+        userId: request.session?.userId,
+        ms: Math.round(reply.elapsedTime),
+      },
+      'request',
+    );
+    done();
+  });
+
+  await protect(app, shop);
+  guardRoutes(app, shop);
+  await publishOpenApi(app);
+  for (const routes of ROUTES) app.register(routes, { shop });
+  return app;
+}

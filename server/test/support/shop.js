@@ -1,0 +1,69 @@
+import assert from 'node:assert/strict';
+import { DAY, iso, MINUTE } from '#rules/time.js';
+import { buildApp } from '../../app.js';
+import { readSettings } from '../../settings.js';
+import { openShop } from '../../shop.js';
+import { actorsFor } from './actors.js';
+import { emptyDatabase } from './database.js';
+
+/** Every answer must be exactly what its route documents. */
+const checkedSerializer =
+  ({ schema }) =>
+  (data) => {
+    const text = JSON.stringify(data);
+    const sent = JSON.parse(text);
+    assert.deepEqual(sent, schema.parse(sent));
+    return text;
+  };
+
+/** Runs on with real time from wherever it is put. */
+function movableClock() {
+  let offset = 0;
+  return {
+    now: () => Date.now() + offset,
+    set: (time) => (offset = new Date(time).getTime() - Date.now()),
+    advance: (ms) => (offset += ms),
+  };
+}
+
+/**
+ * The real server on an empty database and a free loopback port, with the helpers of `actorsFor`
+ * unless `demo` is false. `prepare(shop, app)` runs before it listens.
+ */
+export async function startShop({ demo = true, env, googleKeys, prepare } = {}) {
+  const database = await emptyDatabase();
+  const clock = movableClock();
+  const settings = readSettings(
+    { LOG_LEVEL: 'error', RATE_LIMIT_PER_MINUTE: '1000000', WEB_DIR: process.env.WEB_DIR, ...env },
+    { demo },
+  );
+  const shop = await openShop(
+    { ...settings, storage: database.storage },
+    { now: clock.now, googleKeys },
+  );
+  const app = await buildApp(shop, { serializerCompiler: checkedSerializer });
+  await prepare?.(shop, app);
+  const url = await app.listen({ port: 0, host: '127.0.0.1' });
+  const actors = demo ? await actorsFor(url) : {};
+
+  /** A one-rupee section over `products` that is live for a day, unless `fields` say otherwise. */
+  const addSection = (products, fields) =>
+    actors.staff.post('/staff/offer-sections', {
+      kind: 'one_rupee',
+      title: 'Test offer',
+      startsAt: iso(clock.now() - MINUTE),
+      endsAt: iso(clock.now() + DAY),
+      productIds: products.map((product) => product.id),
+      ...fields,
+    });
+
+  async function close() {
+    const closed = app.close();
+    app.server.closeAllConnections();
+    await closed;
+    await shop.close();
+    await database.drop();
+  }
+
+  return { url, shop, app, clock, ...actors, addSection, close };
+}
