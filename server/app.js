@@ -21,6 +21,7 @@ import { paymentRoutes } from './payments/routes.js';
 import { pincodeRoutes } from './pincodes/routes.js';
 import { pushRoutes } from './push/routes.js';
 import { notFound } from './refusal.js';
+import { artRoutes } from './sample/art/routes.js';
 
 const ROUTES = [
   shopRoutes,
@@ -38,6 +39,7 @@ const ROUTES = [
   payPageRoutes,
   invoiceRoutes,
   pushRoutes,
+  artRoutes,
   webAppRoutes,
 ];
 

@@ -1,4 +1,5 @@
 import { buildApp } from '../app.js';
+import { seedSample } from '../sample/index.js';
 import { readSettings } from '../settings.js';
 import { openShop } from '../shop.js';
 
@@ -6,6 +7,7 @@ import { openShop } from '../shop.js';
 export async function serve({ demo }) {
   const settings = readSettings(process.env, { demo });
   const shop = await openShop(settings);
+  if (demo) await seedSample(shop);
   const app = await buildApp(shop);
   app.addHook('onClose', shop.close);
   const address = await app.listen({ port: settings.port, host: settings.host });
