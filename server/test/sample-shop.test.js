@@ -167,3 +167,20 @@ test('pictures do not use up the rate limit', async (t) => {
   for (let turn = 0; turn < 10; turn++) await anyone.get('/art/logos/a-blue-1.svg');
   assert.deepEqual(await anyone.get('/health'), { ok: true });
 });
+
+test('a real shop serves no sample pictures', async (t) => {
+  const env = {
+    SELLER_NAME: 'Real Wholesale',
+    SELLER_ADDRESS: '1 Market Road',
+    SELLER_GSTIN: '29ABCDE1234F1ZW',
+    GOOGLE_WEB_CLIENT_ID: 'client',
+    STAFF_EMAILS: 'staff@example.com',
+    UPI_ID: 'shop@bank',
+    BANK_NAME: 'Bank',
+    BANK_ACCOUNT: '001234567890',
+    BANK_IFSC: 'ABCD0123456',
+  };
+  const { app, close } = await startShop({ demo: false, env });
+  t.after(close);
+  assert.equal((await app.inject('/art/logos/a-blue-1.svg')).statusCode, 404);
+});
