@@ -3,6 +3,7 @@ import { validatorCompiler } from 'fastify-type-provider-zod';
 import { accountRoutes } from './accounts/routes.js';
 import { signInRoutes } from './accounts/sign-in-routes.js';
 import { staffBuyerRoutes } from './accounts/staff-routes.js';
+import { brandCatalogueRoutes } from './brand-catalogues/routes.js';
 import { cartRoutes } from './cart/routes.js';
 import { catalogueRoutes } from './catalogue/routes.js';
 import { staffCatalogueRoutes } from './catalogue/staff-routes.js';
@@ -12,13 +13,16 @@ import { publishOpenApi } from './http/openapi.js';
 import { protect } from './http/protection.js';
 import { shopRoutes } from './http/shop-routes.js';
 import { webAppRoutes } from './http/web-app.js';
+import { invoiceReportRoutes } from './invoices/report-routes.js';
 import { invoiceRoutes } from './invoices/routes.js';
 import { offerRoutes } from './offers/routes.js';
 import { orderRoutes } from './orders/routes.js';
 import { staffOrderRoutes } from './orders/staff-routes.js';
 import { payPageRoutes } from './payments/pay-page-routes.js';
 import { paymentRoutes } from './payments/routes.js';
+import { pincodeImportRoutes } from './pincodes/import-routes.js';
 import { pincodeRoutes } from './pincodes/routes.js';
+import { priceListRoutes } from './price-lists/routes.js';
 import { pushRoutes } from './push/routes.js';
 import { notFound } from './refusal.js';
 import { artRoutes } from './sample/art/routes.js';
@@ -30,14 +34,18 @@ const ROUTES = [
   staffBuyerRoutes,
   catalogueRoutes,
   staffCatalogueRoutes,
+  brandCatalogueRoutes,
   offerRoutes,
+  priceListRoutes,
   pincodeRoutes,
+  pincodeImportRoutes,
   cartRoutes,
   orderRoutes,
   staffOrderRoutes,
   paymentRoutes,
   payPageRoutes,
   invoiceRoutes,
+  invoiceReportRoutes,
   pushRoutes,
   artRoutes,
   webAppRoutes,

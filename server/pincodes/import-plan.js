@@ -30,11 +30,11 @@ function merge(entry, current, newDeliveryDays) {
 
 /**
  * Works out what a list from `readPincodeList` does, given `pincodeOf(code)` and the `deliveryDays`
- * of new pincodes that have none. Gives the `result` for staff and the whole pincodes to `save`.
+ * of new pincodes that have none. Gives the `result` for staff and the whole `pincodes` to save.
  */
 export function planPincodes(list, { pincodeOf, deliveryDays }) {
   const outcome = importResult(list);
-  const save = [];
+  const pincodes = [];
   for (const entry of list.entries) {
     if (entry.remark !== undefined) {
       outcome.skip(entry, entry.remark);
@@ -60,8 +60,8 @@ export function planPincodes(list, { pincodeOf, deliveryDays }) {
     const changes = current ? changesBetween(current, pincode, FIELDS) : [];
     const action = outcome.count(current, changes);
     if (action === 'unchanged') continue;
-    save.push(pincode);
+    pincodes.push(pincode);
     outcome.show(entry, { action, ...pincode, changes });
   }
-  return { result: outcome.result, save };
+  return { result: outcome.result, pincodes };
 }

@@ -13,7 +13,7 @@ const titleCase = (name) =>
     ? name.replace(/(?<=\p{L})\p{Lu}/gu, (letter) => letter.toLowerCase())
     : name;
 
-export const PINCODE_LIST = {
+const PINCODE_LIST = {
   key: 'code',
   maxRows: 200_000,
   columns: {
@@ -84,7 +84,7 @@ function mergeRows(rows) {
  * Reads a list of pincodes, or of post offices, into `{ entries, columns, sheets }`. An entry is a
  * `remark`, a row with `problems`, or a pincode with the `states` and `districts` of all its rows.
  */
-export async function readPincodeList({ bytes, sheet }) {
+export default async function readPincodeList({ bytes, sheet }) {
   const { rows, ...table } = await readTable(bytes, PINCODE_LIST, sheet);
   const entries = [];
   const byCode = new Map();

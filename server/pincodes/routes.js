@@ -7,7 +7,7 @@ import { findPincode, listPincodes, putPincode, switchOffPincode } from './pinco
 
 const params = z.object({ code: pincode });
 
-const pincodeSchema = z.object({
+export const pincodeSchema = z.object({
   code: z.string(),
   state: z.string(),
   otherStates: z.array(z.string()),

@@ -1,19 +1,13 @@
-const spelling = (name) => name.toLowerCase().replace(/\band\b|s\b|[^\p{L}\p{N}>]/gu, '');
+const spelling = (name) => name.toLowerCase().replace(/\band\b|s\b|[^\p{L}\p{M}\p{N}]/gu, '');
 
-/** Categories as price lists name them: "Gel Pens", or "Office > Files" where a name is used twice. */
+/** The shop's categories as price lists name them: "GEL PEN" is Gel Pens. */
 export function categoryNames(categories) {
-  const byId = new Map(categories.map((category) => [category.id, category]));
-  const pathOf = ({ name, parentId }) => `${byId.get(parentId)?.name ?? ''} > ${name}`.trim();
-  const bySpelling = new Map();
-  for (const category of categories) {
-    for (const key of new Set([category.name, pathOf(category)].map(spelling))) {
-      bySpelling.set(key, [...(bySpelling.get(key) ?? []), category.id]);
-    }
-  }
-  const idsNamed = (name) => bySpelling.get(spelling(name)) ?? [];
-  const nameOf = (id) => {
-    const category = byId.get(id);
-    return idsNamed(category.name).length > 1 ? pathOf(category) : category.name;
+  const live = categories.filter((category) => category.active);
+  const names = new Map(categories.map(({ id, name }) => [id, name]));
+  const byName = new Map(live.map(({ id, name }) => [name.toLowerCase(), id]));
+  const bySpelling = new Map(live.map(({ id, name }) => [spelling(name), id]));
+  return {
+    idNamed: (name) => byName.get(name.toLowerCase()) ?? bySpelling.get(spelling(name)),
+    nameOf: (id) => names.get(id),
   };
-  return { idsNamed, nameOf };
 }

@@ -3,17 +3,10 @@
 import { productInput } from '#rules/inputs.js';
 import { formatRupees } from '#rules/money.js';
 import { priceProblems, sortedSlabs } from '#rules/products.js';
+import { PRODUCT_DEFAULTS } from '../catalogue/records.js';
 import { oneLine, quoted } from '../spreadsheets/cells.js';
 import { headingOf } from './columns.js';
 
-const NEW_PRODUCT = {
-  description: '',
-  unit: 'PCS',
-  eco: false,
-  images: [],
-  slabs: [],
-  active: true,
-};
 const NEEDED_WHEN_NEW = ['hsn', 'gstRatePct', 'mrp', 'price'];
 const DERIVED_FIELDS = {
   name: 'name',
@@ -54,21 +47,19 @@ function wording({ values, headings }, current, report) {
   const { name, description } = values;
   // Many makers head their product names "Description".
   if (!headings.name && description) {
-    if (!current)
+    if (!current) {
       report.listWarning(`New products take their name from ${quoted(headings.description)}.`);
-    if (!current) return { name: oneLine(description) };
+      return { name: oneLine(description) };
+    }
     if (oneLine(description) === oneLine(current.name)) return {};
   }
   return { name: current && oneLine(current.name) === name ? current.name : name, description };
 }
 
 function category({ values, heading }, current, { categories, categoryId }, report) {
-  const ids = values.category ? categories.idsNamed(values.category) : [];
-  if (ids.includes(current?.categoryId)) return {};
-  if (ids.length === 1) return { categoryId: ids[0] };
-  if (ids.length > 1) {
-    report.problem(`Write the category as ${ids.map(categories.nameOf).map(quoted).join(' or ')}.`);
-  } else if (values.category && !categoryId) {
+  const named = values.category && categories.idNamed(values.category);
+  if (named) return { categoryId: named };
+  if (values.category && !categoryId) {
     report.problem(
       `There is no category ${quoted(values.category)}. Correct it, add it, or choose a category for new products.`,
     );
@@ -78,9 +69,8 @@ function category({ values, heading }, current, { categories, categoryId }, repo
     );
     return current ? {} : { categoryId };
   } else if (!current) {
-    const under = heading ? categories.idsNamed(heading) : [];
-    if (under.length === 1) return { categoryId: under[0] };
-    if (categoryId) return { categoryId };
+    const fallback = (heading && categories.idNamed(heading)) || categoryId;
+    if (fallback) return { categoryId: fallback };
     report.problem('The category is missing. Give one, or choose a category for new products.');
   }
   return {};
@@ -174,7 +164,7 @@ export function planProduct(entry, current, options, report) {
     ...prices(entry, counted.packSize, options, report),
   };
   const product = {
-    ...(current ?? { ...NEW_PRODUCT, sku }),
+    ...(current ?? { ...PRODUCT_DEFAULTS, sku }),
     ...Object.fromEntries(Object.entries(given).filter(([, value]) => value !== undefined)),
   };
   checkProduct(product, report);

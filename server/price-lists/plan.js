@@ -6,6 +6,18 @@ import { PRICE_LIST } from './columns.js';
 import { planProduct } from './plan-product.js';
 import { productFields } from './product-text.js';
 
+export const PREVIEW_FIELDS = [
+  'sku',
+  'name',
+  'hsn',
+  'gstRatePct',
+  'unitPricePaise',
+  'mrpPaise',
+  'packSize',
+  'minOrderQty',
+  'stock',
+];
+
 const keyOf = (sku) => skuKey(oneLine(sku));
 const withoutZeros = (key) => key.replace(/^0+(?=\d+$)/, '');
 
@@ -33,7 +45,7 @@ function skuChecker(bySku, entries, rowName) {
 
 /**
  * Works out what a list from `readPriceList` does to a brand's `products`, matched by SKU. Gives
- * the `result` for staff, and the whole products to `create` and `update`.
+ * the `result` for staff, and the whole `products` to save, of which the new ones have no id.
  */
 export function planPriceList(list, { products, categories, ...choices }) {
   const outcome = importResult(list);
@@ -41,8 +53,7 @@ export function planPriceList(list, { products, categories, ...choices }) {
   const fields = productFields(options.categories);
   const bySku = new Map(products.map((product) => [keyOf(product.sku), product]));
   const skuProblem = skuChecker(bySku, list.entries, outcome.rowName);
-  const create = [];
-  const update = [];
+  const changed = [];
   let heading;
 
   for (const [index, entry] of list.entries.entries()) {
@@ -71,30 +82,11 @@ export function planPriceList(list, { products, categories, ...choices }) {
 
     const changes = current ? changesBetween(current, product, fields) : [];
     const action = outcome.count(current, changes);
-    if (action !== 'unchanged') (current ? update : create).push(product);
+    if (action !== 'unchanged') changed.push(product);
     else if (warnings.length === 0) continue;
-    const { sku, name, hsn, gstRatePct, unitPricePaise, mrpPaise, packSize, minOrderQty, stock } =
-      product;
+    const shown = Object.fromEntries(PREVIEW_FIELDS.map((field) => [field, product[field]]));
     const category = options.categories.nameOf(product.categoryId);
-    outcome.show(
-      entry,
-      {
-        action,
-        sku,
-        name,
-        category,
-        hsn,
-        gstRatePct,
-        unitPricePaise,
-        mrpPaise,
-        packSize,
-        minOrderQty,
-        stock,
-        changes,
-        warnings,
-      },
-      PRICE_LIST.maxRows,
-    );
+    outcome.show(entry, { action, ...shown, category, changes, warnings }, PRICE_LIST.maxRows);
   }
-  return { result: outcome.result, create, update };
+  return { result: outcome.result, products: changed };
 }

@@ -3,7 +3,7 @@ import { categoryNames } from './categories.js';
 import { productFields } from './product-text.js';
 
 /** A brand's products under our own headings. Importing it again changes nothing. */
-export function priceListCsv({ categories, products }) {
+export default function priceListCsv({ categories, products }) {
   const fields = productFields(categoryNames(categories));
   return csvFile(
     fields.map(({ label }) => label),

@@ -20,7 +20,7 @@ function isRemark({ cells, first, alone }) {
  * Reads a maker's list into `{ entries, columns, sheets }`. An entry has its `sheet` and `row`, and
  * either a `remark` or `values` by field, the `problems` of its cells and the file's `headings`.
  */
-export async function readPriceList({ bytes, sheet }) {
+export default async function readPriceList({ bytes, sheet }) {
   const { rows, ...table } = await readTable(bytes, PRICE_LIST, sheet);
   const entries = rows.map((source) => ({
     sheet: source.sheet,

@@ -3,8 +3,6 @@ import AutoDetectDecoderStream from 'autodetect-decoder-stream';
 import Papa from 'papaparse';
 import { Unreadable } from './unreadable.js';
 
-export const CSV_TYPE = 'text/csv; charset=utf-8';
-
 const DELIMITERS = [',', ';', '\t', '|'];
 const LAST_SHEET_ROW = 1_048_576;
 
@@ -60,7 +58,8 @@ export async function readCsv(bytes, { maxRows, headRows, findHeadings }) {
   );
   const delimiter = DELIMITERS[scores.indexOf(Math.max(...scores))];
   const { rows, tooLong } = records(text, delimiter, maxRows);
-  if (tooLong) throw new Unreadable('This file has more rows than a spreadsheet can hold.');
+  if (tooLong)
+    throw new Unreadable('This file has more rows than a spreadsheet can hold.', 'too_large');
   const misquoted = rows.find((record) => record.misquoted);
   if (misquoted) {
     throw new Unreadable(

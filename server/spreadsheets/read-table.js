@@ -124,6 +124,7 @@ export async function readTable(bytes, layout, onlySheet) {
     if (rowCount > layout.maxRows) {
       throw new Unreadable(
         `This file has more than ${formatCount(layout.maxRows)} rows. Send it in parts.`,
+        'too_large',
       );
     }
     return sheetTable(sheet, found, layout);

@@ -17,6 +17,7 @@ function unzip(bytes) {
       if (++parts > MAX_PARTS || unzipped > MAX_UNZIPPED_MB * 2 ** 20) {
         throw new Unreadable(
           `This workbook unpacks to more than ${MAX_UNZIPPED_MB} MB or ${MAX_PARTS} parts. Save the list as CSV.`,
+          'too_large',
         );
       }
       return true;
@@ -72,6 +73,7 @@ function checkedWorkbook(bytes) {
     if (!(cells <= MAX_CELLS)) {
       throw new Unreadable(
         'This workbook spans more than 1,00,00,000 cells. Copy the list alone into a new one.',
+        'too_large',
       );
     }
     parts[name] = strToU8(asShown(xml, padding));
@@ -94,13 +96,10 @@ export async function readXlsx(bytes) {
         cells.some((cell) => cell !== null) ? { row: index + 1, cells: cells.map(cellValue) } : [],
       ),
     }));
-  } catch (cause) {
-    if (cause instanceof Unreadable) throw cause;
+  } catch (error) {
+    if (error instanceof Unreadable) throw error;
     throw new Unreadable(
       'This file is damaged or is not a workbook. Save it again as XLSX or CSV.',
-      {
-        cause,
-      },
     );
   }
 }

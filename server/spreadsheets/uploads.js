@@ -1,0 +1,92 @@
+// What the routes that import a spreadsheet have in common.
+import { z } from 'zod';
+import { optionalText } from '#rules/inputs.js';
+import { queryFlag } from '../http/schemas.js';
+import { refusal } from '../refusal.js';
+import { runInWorker } from '../workers.js';
+
+const READ_SECONDS = 60;
+
+/** Takes any body as bytes within `app`: phones and browsers label spreadsheets in many ways. */
+export function acceptFiles(app) {
+  app.removeAllContentTypeParsers();
+  app.addContentTypeParser('*', { parseAs: 'buffer' }, (_request, bytes, done) =>
+    done(null, bytes),
+  );
+}
+
+export const importQuery = z.object({
+  dryRun: queryFlag.default(false).describe('Give the preview and change nothing'),
+  sheet: optionalText().describe('Read only this sheet of a workbook'),
+});
+
+const place = {
+  sheet: z.string().optional().describe('Given when several sheets are read'),
+  row: z.int(),
+};
+
+/** An import's answer, where a row of the preview also has these `fields`. */
+export const importResultSchema = (fields) =>
+  z.object({
+    applied: z.boolean().describe('False after a dry run or any error'),
+    created: z.int(),
+    updated: z.int(),
+    unchanged: z.int(),
+    errorCount: z.int(),
+    errors: z.array(z.object({ ...place, message: z.string() })).describe('The first 500'),
+    warnings: z.array(z.string()).describe('What was assumed about the file as a whole'),
+    skipped: z
+      .array(z.object({ ...place, text: z.string() }))
+      .describe('Headings, totals and notes'),
+    preview: z.array(
+      z.object({
+        ...place,
+        action: z.enum(['created', 'updated', 'unchanged']),
+        changes: z.array(
+          z.object({ field: z.string(), label: z.string(), from: z.string(), to: z.string() }),
+        ),
+        ...fields,
+      }),
+    ),
+    columns: z.object({
+      read: z.array(z.object({ heading: z.string(), as: z.string() })),
+      ignored: z.array(z.string()),
+    }),
+    sheets: z.array(z.object({ name: z.string(), read: z.boolean() })),
+  });
+
+async function readUpload(reader, { body, query, headers }) {
+  if (/^multipart\//i.test(headers['content-type'])) {
+    throw refusal('invalid_input', 'Send the file itself as the body, not as a form.');
+  }
+  const signal = AbortSignal.timeout(READ_SECONDS * 1000);
+  try {
+    return await runInWorker(
+      reader,
+      { bytes: body ?? Buffer.alloc(0), sheet: query.sheet },
+      { signal },
+    );
+  } catch (error) {
+    if (!signal.aborted && error.code !== 'ERR_WORKER_OUT_OF_MEMORY') throw error;
+    throw refusal(
+      'too_large',
+      'This file takes too long or too much memory to read. Send it in parts.',
+    );
+  }
+}
+
+/**
+ * Imports the request's file, all or nothing. The worker module `reader` reads it, and
+ * `plan(db, list)` gives `{ result, ...changes }` for `save(tx, changes)`. The plan is made inside
+ * the write, so it cannot undo what was sold or edited since the preview.
+ */
+export async function importFile(shop, request, { reader, plan, save }) {
+  const list = await readUpload(reader, request);
+  if (request.query.dryRun) return { applied: false, ...(await plan(shop.store.db, list)).result };
+  return shop.store.write(async (tx) => {
+    const { result, ...changes } = await plan(tx.db, list);
+    const applied = result.errorCount === 0;
+    if (applied) await save(tx, changes);
+    return { applied, ...result };
+  });
+}
