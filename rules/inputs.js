@@ -142,6 +142,21 @@ export const brandInput = z.object({
   active: z.boolean().optional(),
 });
 
+export const MAX_CATALOGUE_BYTES = 50 * 1024 * 1024;
+export const MAX_CATALOGUE_PAGES = 2000;
+
+export const catalogueInput = z.object({ title: text('a title', 80), edition: optionalText(40) });
+
+export const catalogueLinkInput = catalogueInput.extend({
+  url: webAddress,
+  pageCount: whole('the number of pages', 1, MAX_CATALOGUE_PAGES).nullish(),
+});
+
+/** The pages of a catalogue that one product is on. */
+export const cataloguePagesInput = z
+  .array(whole('the page', 1, MAX_CATALOGUE_PAGES))
+  .max(20, 'Give at most 20 pages');
+
 const count = (what) => whole(what, 1, MAX_QTY);
 
 export const productInput = z.object({

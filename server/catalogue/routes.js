@@ -1,6 +1,8 @@
 import { z } from 'zod';
 import { SORTS } from '#rules/browse.js';
 import { optionalText } from '#rules/inputs.js';
+import { brandCatalogueSchema } from '../brand-catalogues/schemas.js';
+import { cataloguesOf } from '../brand-catalogues/views.js';
 import {
   idParams,
   listOf,
@@ -49,8 +51,18 @@ export async function catalogueRoutes(app, { shop }) {
 
   app.get(
     '/brands/:id',
-    route('A brand', { params: idParams, gives: countedBrandSchema }),
-    ({ params }) => brandWithCount(catalogue, found(catalogue.brands.get(params.id), 'brand')),
+    route('A brand', {
+      params: idParams,
+      gives: countedBrandSchema.extend({ catalogues: z.array(brandCatalogueSchema) }),
+    }),
+    async (request) => {
+      await shop.store.catchUp();
+      const brand = found(catalogue.brands.get(request.params.id), 'brand');
+      return {
+        ...brandWithCount(catalogue, brand),
+        catalogues: await cataloguesOf(shop, request, brand.id),
+      };
+    },
   );
 
   app.get(

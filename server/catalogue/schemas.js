@@ -15,6 +15,7 @@ export const brandSchema = z.object({
   name: z.string(),
   about: z.string().nullable(),
   logoUrl: z.string().nullable(),
+  newestCatalogueAt: moment.nullable(),
   active: z.boolean(),
 });
 

@@ -100,7 +100,7 @@ export function layOut(content, width = Infinity, style = {}) {
 
 /** Like `layOut`, in type made as much smaller as it takes to stay within `height`. */
 export function layOutWithin(content, width, height, style = {}) {
-  for (let scale = 1; ; scale *= 0.92) {
+  for (let scale = style.scale ?? 1; ; scale *= 0.92) {
     const block = layOut(content, width, { ...style, scale });
     if (block.height <= height) return block;
   }

@@ -16,7 +16,8 @@ export function drawPicture(doc, { path, name }, x, y, size) {
     .save()
     .roundedRect(x, y, size, size, Math.min(RADIUS, size / 5))
     .clip();
-  if (svg) drawSvg(doc, svg, x, y, { width: size, height: size, assumePt: true });
+  if (svg)
+    drawSvg(doc, svg, x, y, { width: size, height: size, preserveAspectRatio: 'xMidYMid meet' });
   else {
     doc.rect(x, y, size, size).fill(COLORS.panel);
     const style = { size: size / 2.5, bold: true, color: COLORS.muted, align: 'center' };
@@ -47,22 +48,39 @@ function terms(product, ink) {
   ];
 }
 
-export function drawCard(doc, product, { x, y, width, height }, ink) {
-  const side = 124;
-  const [left, top] = [x + PADDING, y + PADDING];
-  const inner = width - 2 * PADDING;
+const particulars = (product, ink) => [
+  { text: product.sku, bold: true, color: ink.dark },
+  { text: product.name, size: 10.5, bold: true },
+  small(product.description),
+  small(`HSN ${product.hsn}${product.eco ? ' · Eco range' : ''}`),
+];
+
+const outline = (doc, { x, y, width, height }) =>
   doc.roundedRect(x, y, width, height, RADIUS).lineWidth(0.6).stroke(COLORS.rule);
-  drawPicture(doc, pictureOf(product), left, top, side);
-  const beside = { x: left + side + PADDING, y: top, width: inner - side - PADDING, height: side };
-  drawWithin(doc, terms(product, ink), beside);
+
+/** Half a page wide: the prices beside the picture, and the name under both. */
+export function drawCard(doc, product, box, ink) {
+  const side = 124;
+  const [x, y, width] = [box.x + PADDING, box.y + PADDING, box.width - 2 * PADDING];
+  const [besideX, belowY] = [side + PADDING, side + 7];
+  outline(doc, box);
+  drawPicture(doc, pictureOf(product), x, y, side);
+  drawWithin(doc, terms(product, ink), { x: x + besideX, y, width: width - besideX, height: side });
+  const below = { x, y: y + belowY, width, height: box.height - belowY - 1.5 * PADDING };
+  drawWithin(doc, particulars(product, ink), below);
+}
+
+/** A whole page wide, with a large picture and larger type beside it. */
+export function drawWideCard(doc, product, box, ink) {
+  const side = Math.min(260, box.height - 2 * PADDING);
+  const y = box.y + (box.height - side) / 2;
+  const besideX = side + 3 * PADDING;
+  outline(doc, box);
+  drawPicture(doc, pictureOf(product), box.x + PADDING, y, side);
   drawWithin(
     doc,
-    [
-      { text: product.sku, bold: true, color: ink.dark },
-      { text: product.name, size: 10.5, bold: true },
-      small(product.description),
-      small(`HSN ${product.hsn}${product.eco ? ' · Eco range' : ''}`),
-    ],
-    { x: left, y: top + side + 7, width: inner, height: height - side - 7 - 1.5 * PADDING },
+    [...particulars(product, ink), ...terms(product, ink)],
+    { x: box.x + besideX, y, width: box.width - besideX - PADDING, height: side },
+    { scale: 1.35 },
   );
 }

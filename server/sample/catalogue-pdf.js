@@ -5,7 +5,14 @@ import { drawRule, finishDocument, startDocument } from '../pdf/document.js';
 import { COLORS, PAGE } from '../pdf/theme.js';
 import { COLOURS, darker, lighter } from './art/colours.js';
 import { readPath } from './art/paths.js';
-import { drawCard, drawPicture, drawWithin, logoOf, pictureOf } from './catalogue-pdf-parts.js';
+import {
+  drawCard,
+  drawPicture,
+  drawWideCard,
+  drawWithin,
+  logoOf,
+  pictureOf,
+} from './catalogue-pdf-parts.js';
 import { CARDS_ACROSS, CARDS_DOWN, planCatalogue } from './catalogue-pdf-plan.js';
 
 const GAP = 12;
@@ -114,12 +121,16 @@ function drawContents(doc, { brand, seller }, pages, ink) {
 
 function drawProducts(doc, brand, { category, products }, ink) {
   startPage(doc, category, brand, ink);
-  const stepX = (PAGE.contentWidth + GAP) / CARDS_ACROSS;
-  const stepY = (PAGE.bottom - BODY_TOP + GAP) / CARDS_DOWN;
+  const few = products.length <= CARDS_DOWN;
+  const columns = few ? 1 : CARDS_ACROSS;
+  const rows = few ? Math.max(2, products.length) : CARDS_DOWN;
+  const stepX = (PAGE.contentWidth + GAP) / columns;
+  const stepY = (PAGE.bottom - BODY_TOP + GAP) / rows;
   products.forEach((product, at) => {
-    const x = PAGE.left + (at % CARDS_ACROSS) * stepX;
-    const y = BODY_TOP + Math.floor(at / CARDS_ACROSS) * stepY;
-    drawCard(doc, product, { x, y, width: stepX - GAP, height: stepY - GAP }, ink);
+    const x = PAGE.left + (at % columns) * stepX;
+    const y = BODY_TOP + Math.floor(at / columns) * stepY;
+    const draw = few ? drawWideCard : drawCard;
+    draw(doc, product, { x, y, width: stepX - GAP, height: stepY - GAP }, ink);
   });
 }
 

@@ -3,6 +3,7 @@ import { saveBrands, saveProducts } from '../catalogue/records.js';
 import { readFacts, saveFacts } from '../db/facts.js';
 import { saveSection } from '../offers/sections.js';
 import { DEMO_ACCOUNTS } from './accounts.js';
+import { addSampleCatalogues } from './catalogue-pdf-editions.js';
 import { generateCatalogue } from './catalogue.js';
 import { playHistory } from './history.js';
 import { offersDue } from './offer-plan.js';
@@ -43,6 +44,7 @@ export async function seedSample(shop, { scale = 1 } = {}) {
     const { brands, products } = generateCatalogue({ scale });
     await saveBrands(tx, brands);
     await saveProducts(tx, products, shop.now());
+    await addSampleCatalogues(tx, brands, shop.now());
   });
   await once(shop, 'sampleHistory', (tx) => playHistory(shop, tx));
   await refreshOffers(shop, { starting: true });
