@@ -30,7 +30,8 @@ function explain(error) {
 }
 
 /** The text of each page of an uploaded file, or a refusal that says what is wrong with it. */
-export default async function readUpload(bytes) {
+export default async function readCataloguePdf({ bytes }) {
+  if (bytes.length === 0) throw unreadable('This file is empty. Choose a PDF.');
   const file = Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length);
   if (!file.subarray(0, HEAD_BYTES).includes('%PDF-')) {
     throw unreadable('This file is not a PDF. Save or export the catalogue as a PDF.');

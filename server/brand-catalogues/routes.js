@@ -7,9 +7,9 @@ import {
   MAX_CATALOGUE_BYTES,
 } from '#rules/inputs.js';
 import { sendFile, streamFile } from '../files/files.js';
+import { acceptFiles } from '../files/uploads.js';
 import { idParams as params, listOf, route, wholeList } from '../http/schemas.js';
 import { found } from '../refusal.js';
-import { acceptFiles } from '../spreadsheets/uploads.js';
 import { editCatalogue, linkCatalogue } from './editing.js';
 import { readCatalogue, readCataloguesOf } from './records.js';
 import { samplePdf } from './sample.js';
@@ -97,8 +97,7 @@ export async function brandCatalogueRoutes(app, { shop }) {
         gives,
       }),
       async (request) => {
-        const fields = { ...request.query, brandId: await brandIdOf(request) };
-        return show(request, await uploadCatalogue(shop, fields, request.body));
+        return show(request, await uploadCatalogue(shop, await brandIdOf(request), request));
       },
     );
   });

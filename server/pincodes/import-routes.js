@@ -1,12 +1,8 @@
 import { z } from 'zod';
 import { pincodeInput } from '#rules/inputs.js';
+import { acceptFiles } from '../files/uploads.js';
 import { route } from '../http/schemas.js';
-import {
-  acceptFiles,
-  importFile,
-  importQuery,
-  importResultSchema,
-} from '../spreadsheets/uploads.js';
+import { importFile, importQuery, importResultSchema } from '../spreadsheets/uploads.js';
 import { planPincodes } from './import-plan.js';
 import { DEFAULT_DELIVERY_DAYS, pincodeCodec, savePincodes } from './pincodes.js';
 import { pincodeSchema } from './routes.js';

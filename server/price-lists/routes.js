@@ -5,14 +5,10 @@ import { readProducts, saveProducts } from '../catalogue/records.js';
 import { productSchema } from '../catalogue/schemas.js';
 import { newId } from '../db/rows.js';
 import { sendFile } from '../files/files.js';
+import { acceptFiles } from '../files/uploads.js';
 import { idParams as params, queryFlag, queryId, route } from '../http/schemas.js';
 import { found, invalidField } from '../refusal.js';
-import {
-  acceptFiles,
-  importFile,
-  importQuery,
-  importResultSchema,
-} from '../spreadsheets/uploads.js';
+import { importFile, importQuery, importResultSchema } from '../spreadsheets/uploads.js';
 import { runInWorker } from '../workers.js';
 import { planPriceList, PREVIEW_FIELDS } from './plan.js';
 

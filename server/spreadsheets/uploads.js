@@ -1,19 +1,8 @@
 // What the routes that import a spreadsheet have in common.
 import { z } from 'zod';
 import { optionalText } from '#rules/inputs.js';
+import { readUpload } from '../files/uploads.js';
 import { queryFlag } from '../http/schemas.js';
-import { refusal } from '../refusal.js';
-import { runInWorker } from '../workers.js';
-
-const READ_SECONDS = 60;
-
-/** Takes any body as bytes within `app`: phones and browsers label spreadsheets in many ways. */
-export function acceptFiles(app) {
-  app.removeAllContentTypeParsers();
-  app.addContentTypeParser('*', { parseAs: 'buffer' }, (_request, bytes, done) =>
-    done(null, bytes),
-  );
-}
 
 export const importQuery = z.object({
   dryRun: queryFlag.default(false).describe('Give the preview and change nothing'),
@@ -55,33 +44,13 @@ export const importResultSchema = (fields) =>
     sheets: z.array(z.object({ name: z.string(), read: z.boolean() })),
   });
 
-async function readUpload(reader, { body, query, headers }) {
-  if (/^multipart\//i.test(headers['content-type'])) {
-    throw refusal('invalid_input', 'Send the file itself as the body, not as a form.');
-  }
-  const signal = AbortSignal.timeout(READ_SECONDS * 1000);
-  try {
-    return await runInWorker(
-      reader,
-      { bytes: body ?? Buffer.alloc(0), sheet: query.sheet },
-      { signal },
-    );
-  } catch (error) {
-    if (!signal.aborted && error.code !== 'ERR_WORKER_OUT_OF_MEMORY') throw error;
-    throw refusal(
-      'too_large',
-      'This file takes too long or too much memory to read. Send it in parts.',
-    );
-  }
-}
-
 /**
  * Imports the request's file, all or nothing. The worker module `reader` reads it, and
  * `plan(db, list)` gives `{ result, ...changes }` for `save(tx, changes)`. The plan is made inside
  * the write, so it cannot undo what was sold or edited since the preview.
  */
 export async function importFile(shop, request, { reader, plan, save }) {
-  const list = await readUpload(reader, request);
+  const list = await readUpload(reader, request, { sheet: request.query.sheet });
   if (request.query.dryRun) return { applied: false, ...(await plan(shop.store.db, list)).result };
   return shop.store.write(async (tx) => {
     const { result, ...changes } = await plan(tx.db, list);

@@ -4,7 +4,7 @@ import fc from 'fast-check';
 import { formatAmount } from '#rules/money.js';
 import drawInvoice from '../invoices/invoice-pdf.js';
 import { readPageTexts } from '../pdf/read-text.js';
-import { invoiceOf, SELLER } from './sample-invoice.js';
+import { invoiceOf, SELLER } from './support/invoice.js';
 
 const pagesOf = async (invoice) =>
   (await readPageTexts(await drawInvoice(invoice))).map((text) => text.replace(/\s+/g, ' '));

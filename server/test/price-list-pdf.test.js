@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import { STANDARD_CATEGORIES } from '../catalogue/standard-categories.js';
 import { readPageTexts } from '../pdf/read-text.js';
 import drawPriceList from '../price-lists/price-list-pdf.js';
-import { productOf, SELLER } from './sample-invoice.js';
+import { productOf, SELLER } from './support/invoice.js';
 
 async function pagesOf(products) {
   const pdf = await drawPriceList({
