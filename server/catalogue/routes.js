@@ -13,6 +13,7 @@ import {
   route,
   wholeList,
 } from '../http/schemas.js';
+import { priceListLinks, priceListLinksSchema } from '../price-lists/links.js';
 import { found } from '../refusal.js';
 import { catalogueChanges } from './changes.js';
 import { allBrands, allCategories, brandWithCount, listProducts } from './listing.js';
@@ -53,7 +54,10 @@ export async function catalogueRoutes(app, { shop }) {
     '/brands/:id',
     route('A brand', {
       params: idParams,
-      gives: countedBrandSchema.extend({ catalogues: z.array(brandCatalogueSchema) }),
+      gives: countedBrandSchema.extend({
+        catalogues: z.array(brandCatalogueSchema),
+        priceList: priceListLinksSchema,
+      }),
     }),
     async (request) => {
       await shop.store.catchUp();
@@ -61,6 +65,7 @@ export async function catalogueRoutes(app, { shop }) {
       return {
         ...brandWithCount(catalogue, brand),
         catalogues: await cataloguesOf(shop, request, brand.id),
+        priceList: priceListLinks(shop, request, brand.id),
       };
     },
   );

@@ -7,13 +7,14 @@ const PRODUCT_FACTS = ['price', 'mrp', 'hsn', 'gstRatePct', 'packSize', 'minOrde
 
 /** Whether a row is a heading, a total or a footnote and so describes no product. */
 function isRemark({ cells, first, alone }) {
-  const isTotal = TOTAL.test(oneLine(first)) && !('hsn' in cells);
-  if (!('sku' in cells))
-    return (
-      isTotal || !PRODUCT_FACTS.some((field) => field in cells) || (alone && !/^\W*\d/.test(first))
-    );
-  if (alone) return !/^\S*\d\S*$/.test(oneLine(cells.sku));
-  return isTotal && first === cells.sku && !('name' in cells);
+  const isTotal = TOTAL.test(oneLine(first));
+  if ('sku' in cells) {
+    if (isTotal && first === cells.sku) return !('name' in cells);
+    // A SKU alone is a product with missing cells; words alone are a heading.
+    return alone && !/^\S*\d\S*$/.test(oneLine(first));
+  }
+  if (alone) return /\p{L}{3}/u.test(first);
+  return (isTotal && !('hsn' in cells)) || !PRODUCT_FACTS.some((field) => field in cells);
 }
 
 /**

@@ -81,7 +81,8 @@ test("a maker's own list is read: titles, headings between rows, totals and trad
       headings,
       ';Other lines',
       '2;NB-1;Notebook;482020;Nil;50;30.5;1 doz',
-      ';;Total;;;;129.50',
+      ';;Subtotal;;;;129.50',
+      ';Total;;1442830;;;129.50',
       'Prices may change.',
     ),
     'categoryId=markers',
@@ -89,7 +90,7 @@ test("a maker's own list is read: titles, headings between rows, totals and trad
   assertHas(result, { applied: true, created: 2, errors: [] });
   assert.deepEqual(
     result.skipped.map(({ row }) => row),
-    [4, 8, 10, 11],
+    [4, 8, 10, 11, 12],
   );
   assert.deepEqual(result.columns.ignored, ['S.No']);
   assert.match(result.warnings.join(), /start out of stock/);
