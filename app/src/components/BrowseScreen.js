@@ -1,0 +1,65 @@
+import { useIsFocused } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+import { useDispatch, useSelector } from 'react-redux';
+import { useFreshCatalogue } from '../hooks/useFreshCatalogue';
+import { useLayout } from '../hooks/useLayout';
+import { refreshAll } from '../store/account';
+import { selectCatalogueError, selectCatalogueReady } from '../store/catalogue';
+import { selectOnline } from '../store/connection';
+import { colors, size } from '../styles/theme';
+import { CartBar } from './cart/CartBar';
+import { CartPanel } from './cart/CartPanel';
+import { Screen } from './Screen';
+import { ErrorState, Skeleton } from './States';
+
+const NEVER_LOADED = {
+  code: 'offline',
+  message: 'Connect once to load the catalogue. It works offline after that.',
+};
+
+// Screens that are out of view stay mounted, and must not pay for each change to the cart.
+const WhileInView = ({ children }) => (useIsFocused() ? children : null);
+
+function AwaitCatalogue() {
+  const dispatch = useDispatch();
+  const error = useSelector((state) =>
+    selectOnline(state) ? selectCatalogueError(state) : NEVER_LOADED,
+  );
+  return error ? <ErrorState error={error} onRetry={() => dispatch(refreshAll())} /> : <Skeleton />;
+}
+
+/**
+ * A Screen drawn from the cached catalogue, which it waits for and keeps fresh. It has the floating
+ * cart bar, with the total for `brandId` if given, or the open cart in a wide landscape window.
+ */
+export function BrowseScreen({ brandId, children, ...props }) {
+  const { cartPanel } = useLayout();
+  const ready = useSelector(selectCatalogueReady);
+  useFreshCatalogue();
+  const aside = cartPanel && (
+    <View role="complementary" aria-label="Cart" style={styles.aside}>
+      <WhileInView>
+        <CartPanel />
+      </WhileInView>
+    </View>
+  );
+  return (
+    <Screen {...props} aside={aside}>
+      {ready ? children : <AwaitCatalogue />}
+      {!cartPanel && (
+        <WhileInView>
+          <CartBar brandId={brandId} />
+        </WhileInView>
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  aside: {
+    width: size.cartPanel,
+    borderLeftWidth: 1,
+    borderLeftColor: colors.hairline,
+    backgroundColor: colors.page,
+  },
+});

@@ -1,0 +1,70 @@
+import { Platform, ScrollView, StyleSheet, View } from 'react-native';
+import Modal from 'react-native-modal';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { colors, layout, radius, space } from '../styles/theme';
+import { Button, IconButton } from './Button';
+import { Heading, Text } from './Text';
+
+/** Shown for as long as it is rendered. `actions` are props for its buttons, the main one last. */
+export function Dialog({ title, message, actions = [], onClose, children }) {
+  const insets = useSafeAreaInsets();
+  return (
+    <Modal
+      isVisible
+      aria-label={title}
+      avoidKeyboard
+      animationIn="fadeIn"
+      animationInTiming={120}
+      backdropTransitionInTiming={120}
+      backdropOpacity={0.45}
+      useNativeDriver={Platform.OS !== 'web'}
+      onBackdropPress={onClose}
+      onBackButtonPress={onClose}
+      style={{
+        margin: space.lg,
+        marginTop: insets.top + space.lg,
+        marginBottom: insets.bottom + space.lg,
+      }}
+    >
+      <View style={styles.dialog}>
+        <View style={[layout.spread, styles.header]}>
+          <Heading variant="title" style={layout.fill}>
+            {title}
+          </Heading>
+          <IconButton icon="close" label="Close" onPress={onClose} />
+        </View>
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
+          {message ? <Text tone="muted">{message}</Text> : null}
+          {children}
+        </ScrollView>
+        {actions.length > 0 && (
+          <View style={[layout.wrap, styles.actions]}>
+            {actions.map((action, index) => (
+              <Button
+                key={index}
+                kind={index === actions.length - 1 ? 'primary' : 'secondary'}
+                style={styles.action}
+                {...action}
+              />
+            ))}
+          </View>
+        )}
+      </View>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  dialog: {
+    width: '100%',
+    maxWidth: 480,
+    maxHeight: '100%',
+    alignSelf: 'center',
+    borderRadius: radius.lg,
+    backgroundColor: colors.surface,
+  },
+  header: { padding: space.sm, paddingLeft: space.lg },
+  body: { gap: space.md, padding: space.lg, paddingTop: 0 },
+  actions: { padding: space.lg, paddingTop: space.sm },
+  action: { flexGrow: 1 },
+});

@@ -1,0 +1,60 @@
+import { Fragment } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
+import { taxByRate, taxOfAll } from '#rules/gst.js';
+import { formatRupees } from '#rules/money.js';
+import { stateTaxName } from '#rules/states.js';
+import { selectShop } from '../../store/session';
+import { space } from '../../styles/theme';
+import { Divider, ValueRow } from '../Rows';
+import { Text } from '../Text';
+
+const Detail = ({ children }) => (
+  <Text variant="caption" tone="muted" style={styles.detail}>
+    {children}
+  </Text>
+);
+
+/** The amounts of a priced cart or an order: subtotal, each tax by rate, delivery and total. */
+export function BillSummary({ bill }) {
+  const { sellerState } = useSelector(selectShop);
+  const rates = taxByRate(bill.lines).filter(({ gstRatePct }) => gstRatePct > 0);
+  const taxes = [
+    { name: 'CGST', field: 'cgstPaise', part: 0.5 },
+    { name: stateTaxName(sellerState), field: 'sgstPaise', part: 0.5 },
+    { name: 'IGST', field: 'igstPaise', part: 1 },
+  ].filter(({ field }) => bill[field] > 0);
+  const deliveryTaxPaise = taxOfAll(bill.deliveryTax);
+  return (
+    <View testID="bill" style={styles.bill}>
+      <ValueRow label="Subtotal" value={formatRupees(bill.subtotalPaise)} />
+      {taxes.length === 0 && <ValueRow label="GST" value={formatRupees(0)} />}
+      {taxes.map(({ name, field, part }) => (
+        <Fragment key={name}>
+          <ValueRow label={name} value={formatRupees(bill[field])} />
+          {rates.map((rate) => (
+            <Detail key={rate.gstRatePct}>
+              {rate.gstRatePct * part}% on {formatRupees(rate.taxablePaise)}
+              {rates.length > 1 && `: ${formatRupees(rate[field])}`}
+            </Detail>
+          ))}
+        </Fragment>
+      ))}
+      <ValueRow
+        label="Delivery"
+        value={bill.deliveryPaise ? formatRupees(bill.deliveryPaise) : 'Free'}
+        tone={bill.deliveryPaise ? 'ink' : 'success'}
+      />
+      {deliveryTaxPaise > 0 && <Detail>includes {formatRupees(deliveryTaxPaise)} GST</Detail>}
+      <Divider />
+      <ValueRow label="Grand total" value={formatRupees(bill.totalPaise)} total />
+      {bill.savedPaise > 0 && (
+        <Text variant="label" tone="success">
+          You save {formatRupees(bill.savedPaise)} with offers
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ bill: { gap: space.sm }, detail: { marginTop: -space.sm } });

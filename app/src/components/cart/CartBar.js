@@ -1,0 +1,61 @@
+import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
+import { formatRupees } from '#rules/money.js';
+import { useGo } from '../../hooks/useGo';
+import { selectBrandSubtotal, selectCart, selectCartCount } from '../../store/cartSelectors';
+import { colors, layout, radius, shadow, space } from '../../styles/theme';
+import { countOf } from '../../utils/text';
+import { Button } from '../Button';
+import { Text } from '../Text';
+import { CartProgress } from './CartProgress';
+
+/** Floats over a list, which leaves `size.cartBarRoom` for it. */
+export function CartBar({ brandId }) {
+  const go = useGo();
+  const count = useSelector(selectCartCount);
+  const subtotalPaise = useSelector((state) => selectCart(state).subtotalPaise);
+  const brandPaise = useSelector((state) => (brandId ? selectBrandSubtotal(state, brandId) : 0));
+  if (count === 0) return null;
+  return (
+    <View style={styles.place}>
+      <View testID="cart-bar" style={[layout.column, styles.bar]}>
+        <View style={layout.fill}>
+          <Text variant="heading" tone="inverse">
+            {formatRupees(subtotalPaise)}
+            <Text variant="caption" tone="inverseMuted" style={styles.light}>
+              {` + GST · ${countOf(count, 'item')}`}
+            </Text>
+          </Text>
+          {brandPaise > 0 && (
+            <Text variant="caption" tone="inverse">
+              {formatRupees(brandPaise)} from this brand
+            </Text>
+          )}
+          <CartProgress subtotalPaise={subtotalPaise} dark />
+        </View>
+        <Button title="View cart" kind="light" compact onPress={go.cart} />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  place: {
+    position: 'absolute',
+    left: space.md,
+    right: space.md,
+    bottom: space.sm,
+    pointerEvents: 'box-none',
+  },
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.lg,
+    padding: space.md,
+    paddingLeft: space.lg,
+    borderRadius: radius.lg,
+    backgroundColor: colors.bar,
+    ...shadow.floating,
+  },
+  light: { fontWeight: '400' },
+});

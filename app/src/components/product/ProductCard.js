@@ -1,0 +1,64 @@
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { formatCount } from '#rules/money.js';
+import { useCartLine } from '../../hooks/useCartLine';
+import { useGo } from '../../hooks/useGo';
+import { colors, layout, space } from '../../styles/theme';
+import { shownOffer } from '../../utils/prices';
+import { Picture } from '../Picture';
+import { Tag } from '../Tag';
+import { Text } from '../Text';
+import { Touchable } from '../Touchable';
+import { Byline, OfferTag, Price, StockTag, Terms } from './ProductParts';
+import { QuantityNote } from './QuantityNote';
+import { QuantityStepper } from './QuantityStepper';
+
+// Apart from the stepper, so that a change of quantity does not redraw it.
+const Face = memo(function Face({ product, offers, showSku }) {
+  const go = useGo();
+  return (
+    <Touchable role="link" onPress={() => go.to('Product', { productId: product.id })}>
+      <Picture url={product.images[0]} style={styles.picture} />
+      <Byline product={product} sku={showSku} />
+      <Text variant="label" numberOfLines={2} style={styles.name}>
+        {product.name}
+      </Text>
+      <View style={styles.price}>
+        <Price product={product} offers={offers} />
+      </View>
+      <Terms product={product} offers={offers} />
+      <StockTag product={product} style={styles.stock} />
+      <OfferTag kind={shownOffer(product, offers)?.kind} style={styles.offer} />
+    </Touchable>
+  );
+});
+
+/** `Extra` is a component that takes `product`, for one more line such as "Last time: 12 packs". */
+export const ProductCard = memo(function ProductCard({ product, showSku, Extra, style }) {
+  const { offers, entry, qty, stepper } = useCartLine(product);
+  return (
+    <View
+      testID={`product-${product.id}`}
+      style={[layout.card, styles.card, qty > 0 && styles.inCart, style]}
+    >
+      <Face product={product} offers={offers} showSku={showSku} />
+      <QuantityStepper {...stepper} />
+      <QuantityNote entry={entry} />
+      {Extra && <Extra product={product} />}
+      {qty > 0 && (
+        <Tag label={formatCount(qty)} icon="cart" tone="action" solid style={styles.count} />
+      )}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  card: { flexGrow: 1, gap: space.sm, padding: space.sm },
+  inCart: { borderColor: colors.action },
+  picture: { height: 104, marginBottom: space.sm },
+  name: { minHeight: 38 },
+  price: { marginVertical: 2 },
+  offer: { position: 'absolute', top: 80, left: space.xs },
+  stock: { position: 'absolute', top: space.xs, left: space.xs },
+  count: { position: 'absolute', top: space.md, right: space.md, pointerEvents: 'none' },
+});

@@ -1,0 +1,89 @@
+import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
+import { formatCount, formatRupees, formatRupeesShort } from '#rules/money.js';
+import { marginPct, minimumQty, sellableQty, stockLevel } from '#rules/products.js';
+import { selectBrand } from '../../store/catalogue';
+import { space } from '../../styles/theme';
+import { offerTone, packLabel, shownOffer, shownPrice } from '../../utils/prices';
+import { Tag } from '../Tag';
+import { Text } from '../Text';
+
+export function StockTag({ product, style }) {
+  const level = product.active ? stockLevel(product) : 'gone';
+  const [label, tone] = {
+    gone: ['No longer sold', 'danger'],
+    out: ['Out of stock', 'danger'],
+    low: [`${formatCount(sellableQty(product))} left`, 'warning'],
+    in: ['In stock', 'neutral'],
+  }[level];
+  return <Tag label={label} tone={tone} style={style} />;
+}
+
+const OFFER_LABELS = { one_rupee: '₹1', daily: "Today's offer", seasonal: 'Sale' };
+
+/** The violet ₹1 mark, or the name of another kind of offer. */
+export function OfferTag({ kind, style }) {
+  return kind ? (
+    <Tag
+      label={OFFER_LABELS[kind]}
+      tone={offerTone(kind)}
+      solid={kind === 'one_rupee'}
+      style={style}
+    />
+  ) : null;
+}
+
+/** The wholesale price of one unit, with the usual one struck out during an offer. */
+export function Price({ product, offers, variant = 'heading' }) {
+  const offer = shownOffer(product, offers);
+  const usual = formatRupees(product.unitPricePaise);
+  return (
+    <View style={styles.price}>
+      <Text variant={variant} tone={offer ? offerTone(offer.kind) : 'action'}>
+        {offer?.kind === 'one_rupee'
+          ? formatRupeesShort(offer.pricePaise)
+          : formatRupees(shownPrice(product, offers))}
+      </Text>
+      {offer && (
+        <Text variant="caption" tone="muted" struck aria-label={`usually ${usual}`}>
+          {usual}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+/** "MRP ₹15 · 33% margin" and "Pack of 10 · Min 20". */
+export function Terms({ product, offers }) {
+  return (
+    <>
+      <Text variant="caption" tone="muted">
+        MRP {formatRupeesShort(product.mrpPaise)} ·{' '}
+        {Math.floor(marginPct(product, shownPrice(product, offers)))}% margin
+      </Text>
+      <Text variant="caption" tone="muted">
+        {packLabel(product)} · Min {formatCount(minimumQty(product))}
+      </Text>
+    </>
+  );
+}
+
+/** The brand, or on the brand's own page (`sku`) the maker's code. */
+export function Byline({ product, sku }) {
+  const brandName = useSelector((state) => selectBrand(state, product.brandId)?.name);
+  return (
+    <Text variant="caption" tone="muted" numberOfLines={1}>
+      {sku ? product.sku : brandName}
+      {product.eco && (
+        <Text variant="caption" tone="success">
+          {' '}
+          · Eco
+        </Text>
+      )}
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({
+  price: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: space.xs },
+});

@@ -1,0 +1,73 @@
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useCartLine } from '../../hooks/useCartLine';
+import { useGo } from '../../hooks/useGo';
+import { layout, space } from '../../styles/theme';
+import { shownOffer } from '../../utils/prices';
+import { Picture } from '../Picture';
+import { Text } from '../Text';
+import { Touchable } from '../Touchable';
+import { Byline, OfferTag, Price, StockTag, Terms } from './ProductParts';
+import { QuantityNote } from './QuantityNote';
+import { QuantityStepper } from './QuantityStepper';
+
+const Face = memo(function Face({ product, offers, showSku }) {
+  const go = useGo();
+  return (
+    <Touchable
+      role="link"
+      onPress={() => go.to('Product', { productId: product.id })}
+      style={styles.face}
+    >
+      <View>
+        <Picture url={product.images[0]} size={56} />
+        <OfferTag
+          kind={shownOffer(product, offers)?.kind === 'one_rupee' && 'one_rupee'}
+          style={styles.mark}
+        />
+      </View>
+      <View style={layout.fill}>
+        <Text variant="label" numberOfLines={3}>
+          {product.name}
+        </Text>
+        <Byline product={product} sku={showSku} />
+        <Terms product={product} offers={offers} />
+      </View>
+    </Touchable>
+  );
+});
+
+/** The dense form of ProductCard, with the same props. */
+export const ProductRow = memo(function ProductRow({ product, showSku, Extra, style }) {
+  const { offers, entry, stepper } = useCartLine(product);
+  return (
+    <View testID={`product-${product.id}`} style={[layout.bar, styles.row, style]}>
+      <View style={styles.columns}>
+        <Face product={product} offers={offers} showSku={showSku} />
+        <View style={styles.order}>
+          <View style={styles.price}>
+            <Price product={product} offers={offers} />
+            <StockTag product={product} />
+          </View>
+          <QuantityStepper {...stepper} />
+        </View>
+      </View>
+      <QuantityNote entry={entry} inline />
+      {Extra && <Extra product={product} />}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: { flexGrow: 1, gap: space.xs, paddingHorizontal: space.md, paddingVertical: space.sm },
+  columns: { flexDirection: 'row', gap: space.sm },
+  face: { flex: 1, flexDirection: 'row', gap: space.sm },
+  mark: { position: 'absolute', top: 0, left: 0 },
+  order: { width: 144, gap: space.xs },
+  price: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
+});

@@ -1,0 +1,132 @@
+import { useContext, useEffect, useRef, useState } from 'react';
+import { StyleSheet, TextInput, View } from 'react-native';
+import { snapQty, stepDown, stepUp } from '#rules/quantities.js';
+import { useToast } from '../../hooks/useToast';
+import { haptics } from '../../services/haptics';
+import { colors, radius, size, tones } from '../../styles/theme';
+import { parseCount } from '../../utils/text';
+import { Icon } from '../Icon';
+import { Touchable } from '../Touchable';
+import { QuantityOrder } from './QuantityList';
+
+/**
+ * Steps in packs, and takes a typed number of units that snaps up when the field is left. With
+ * `eager`, `onChange(qty)` is also told while typing, for a button that reads it without a blur.
+ */
+export function QuantityStepper({ product, offers, qty, onChange, disabled, eager, style }) {
+  const toast = useToast();
+  const order = useContext(QuantityOrder);
+  const input = useRef(null);
+  const [draft, setDraft] = useState(null);
+  // Holds the product it was typed for, since a list may give this row to another one meanwhile.
+  const pending = useRef(null);
+
+  function type(text) {
+    const typed = text.trim() === '' ? 0 : parseCount(text);
+    const snapped = typed === null ? qty : snapQty(product, typed, offers);
+    setDraft({ productId: product.id, text });
+    if (eager) onChange(snapped);
+    pending.current = () => {
+      pending.current = null;
+      setDraft(null);
+      if (typed === null) toast('Type the quantity as a whole number, such as 30.', 'danger');
+      else if (snapped !== qty) onChange(snapped);
+      return snapped;
+    };
+  }
+  const commit = () => pending.current?.() ?? qty;
+
+  useEffect(() => {
+    const field = input.current;
+    const unregister = disabled ? null : order?.register(product.id, field);
+    return () => {
+      unregister?.();
+      pending.current?.();
+      if (field.isFocused()) field.blur();
+    };
+  }, [order, product.id, disabled]);
+
+  function step(next) {
+    onChange(next(product, commit(), offers));
+    haptics.tap();
+  }
+  function submit() {
+    commit();
+    if (!order?.move(product.id, 1)) input.current?.blur();
+  }
+  function keyPress(event) {
+    if (event.nativeEvent.key === 'Tab' && order?.move(product.id, event.shiftKey ? -1 : 1))
+      event.preventDefault();
+  }
+
+  const active = qty > 0;
+  return (
+    <View style={[styles.stepper, active && styles.active, style]}>
+      <Touchable
+        label={`Less of ${product.name}`}
+        disabled={disabled || !active}
+        onPress={() => step(stepDown)}
+        style={styles.button}
+      >
+        <Icon name="remove" tone="action" />
+      </Touchable>
+      <TextInput
+        ref={input}
+        aria-label={`Quantity of ${product.name}`}
+        value={draft?.productId === product.id ? draft.text : active ? String(qty) : ''}
+        placeholder="0"
+        placeholderTextColor={colors.muted}
+        readOnly={disabled}
+        inputMode="numeric"
+        enterKeyHint={order ? 'next' : 'done'}
+        maxLength={9}
+        maxFontSizeMultiplier={1.3}
+        selectTextOnFocus
+        blurOnSubmit={false}
+        onChangeText={type}
+        onBlur={commit}
+        onSubmitEditing={submit}
+        onKeyPress={keyPress}
+        style={[styles.input, qty > 9999 && styles.longInput]}
+      />
+      <Touchable
+        label={`More of ${product.name}`}
+        disabled={disabled}
+        onPress={() => step(stepUp)}
+        style={[styles.button, styles.more]}
+      >
+        <Icon name="add" tone="inverse" />
+      </Touchable>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  stepper: {
+    flexDirection: 'row',
+    borderRadius: radius.round,
+    backgroundColor: colors.page,
+    boxShadow: `inset 0 0 0 1px ${colors.hairline}`,
+  },
+  active: { backgroundColor: tones.action.tint },
+  button: {
+    width: size.target,
+    height: size.target,
+    borderRadius: radius.round,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  more: { backgroundColor: colors.action },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    padding: 0,
+    borderRadius: radius.sm,
+    textAlign: 'center',
+    fontSize: 16,
+    fontWeight: '700',
+    fontVariant: ['tabular-nums'],
+    color: colors.ink,
+  },
+  longInput: { fontSize: 13 },
+});

@@ -1,0 +1,22 @@
+import { useDispatch, useSelector } from 'react-redux';
+import { stockLevel } from '#rules/products.js';
+import { setQuantity } from '../store/cartActions';
+import { selectCartEntry } from '../store/cartSelectors';
+import { selectOffers } from '../store/sections';
+
+/** A product's offers and place in the cart. `stepper` is the props for its QuantityStepper. */
+export function useCartLine(product) {
+  const dispatch = useDispatch();
+  const offers = useSelector((state) => selectOffers(state, product.id));
+  const entry = useSelector((state) => selectCartEntry(state, product.id));
+  const qty = entry?.qty ?? 0;
+  const setQty = (next) => dispatch(setQuantity(product, next));
+  const disabled = !product.active || (qty === 0 && stockLevel(product) === 'out');
+  return {
+    offers,
+    entry,
+    qty,
+    setQty,
+    stepper: { product, offers, qty, disabled, onChange: setQty },
+  };
+}

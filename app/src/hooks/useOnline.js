@@ -1,0 +1,4 @@
+import { useSelector } from 'react-redux';
+import { selectOnline } from '../store/connection';
+
+export const useOnline = () => useSelector(selectOnline);

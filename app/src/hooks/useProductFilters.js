@@ -1,0 +1,58 @@
+import { useDeferredValue, useMemo, useState } from 'react';
+import { useSelector } from 'react-redux';
+import { filterProducts, sortProducts } from '#rules/browse.js';
+import { selectOffersOf, selectPriceOf } from '../store/sections';
+import { shownOffer } from '../utils/prices';
+import { matchProducts } from '../utils/text';
+
+const FLAG_LABELS = { inStock: 'In stock', onOffer: 'On offer', eco: 'Eco' };
+const NO_FLAGS = {};
+
+/**
+ * Search, filters and sorting over `products`, for `ProductFilters` to control. `extraFlags` adds
+ * filters as `{ name: { label, test(product) } }`, and must be the same object between renders.
+ */
+export function useProductFilters(products, extraFlags = NO_FLAGS) {
+  const priceOf = useSelector(selectPriceOf);
+  const offersOf = useSelector(selectOffersOf);
+  const [query, setQuery] = useState('');
+  const [filters, setFilters] = useState({});
+  const [sort, setSort] = useState(null);
+  const settledQuery = useDeferredValue(query);
+
+  const { items, counts } = useMemo(() => {
+    const flags = { onOffer: (product) => Boolean(shownOffer(product, offersOf(product.id))) };
+    for (const [name, { test }] of Object.entries(extraFlags)) flags[name] = test;
+    const found = filterProducts(matchProducts(products, settledQuery), filters, {
+      priceOf,
+      flags,
+    });
+    return { ...found, items: sortProducts(found.items, sort, priceOf) };
+  }, [products, settledQuery, filters, sort, priceOf, offersOf, extraFlags]);
+
+  const flagLabels = { ...FLAG_LABELS };
+  for (const [name, { label }] of Object.entries(extraFlags)) flagLabels[name] = label;
+  const activeCount = ['brandId', 'minPricePaise', ...Object.keys(flagLabels)].filter(
+    (name) => filters[name] != null,
+  ).length;
+
+  return {
+    items,
+    counts,
+    flagLabels,
+    query,
+    setQuery,
+    sort,
+    setSort,
+    filters,
+    activeCount,
+    narrowed: activeCount > 0 || query !== '',
+    // Changes whenever the buyer asks for a different list, and not when stock or prices move.
+    choiceKey: JSON.stringify([settledQuery, filters, sort]),
+    setFilter: (change) => setFilters((before) => ({ ...before, ...change })),
+    clear() {
+      setFilters({});
+      setQuery('');
+    },
+  };
+}

@@ -1,0 +1,48 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useState } from 'react';
+import { get, useForm } from 'react-hook-form';
+import { haptics } from '../services/haptics';
+
+const CHECK_FIELDS = 'Check the fields marked in red.';
+
+/**
+ * A react-hook-form form over a schema from rules/inputs.js, with:
+ * - `submit(send, onSaved)`: a press handler. `send(values)` gives `{ data }` or `{ error }`, as a
+ *   mutation's trigger does. The server's field errors appear under their fields.
+ * - `failure`: why the last try was not saved, to show beside the button.
+ * - `busy`, and `unsaved` for a LeaveGuard.
+ */
+export function useSchemaForm(schema, defaultValues) {
+  const form = useForm({ resolver: zodResolver(schema), defaultValues });
+  const [refusal, setRefusal] = useState(null);
+  const { errors, isDirty, isSubmitting } = form.formState;
+
+  function showRefusal({ message, fields = {} }) {
+    const entries = Object.entries(fields);
+    const shown = entries.filter(([name]) => get(form.getValues(), name) !== undefined);
+    shown.forEach(([name, text], index) =>
+      form.setError(name, { message: text }, { shouldFocus: index === 0 }),
+    );
+    if (shown.length === 0 || shown.length < entries.length) setRefusal(message);
+    haptics.warning();
+  }
+
+  const submit = (send, onSaved) => () => {
+    setRefusal(null);
+    return form.handleSubmit(async (values) => {
+      const { data, error } = await send(values);
+      if (error) return showRefusal(error);
+      form.reset(form.getValues());
+      haptics.success();
+      return onSaved?.(data);
+    })();
+  };
+
+  return {
+    ...form,
+    submit,
+    failure: refusal ?? (Object.keys(errors).length > 0 ? CHECK_FIELDS : null),
+    busy: isSubmitting,
+    unsaved: isDirty && !isSubmitting,
+  };
+}

@@ -1,0 +1,25 @@
+// Every screen, with its link under /app/. Those that a buyer browses with are in the first download,
+// so that they open at once and offline; the rest go through `lazyScreen`.
+import CartScreen from '../screens/cart/CartScreen';
+import HomeScreen from '../screens/home/HomeScreen';
+import ProductDetailScreen from '../screens/products/ProductDetailScreen';
+import ProductListScreen from '../screens/products/ProductListScreen';
+import { lazyScreen } from './lazyScreen';
+
+export const BusinessProfileScreen = lazyScreen(
+  () => import('../screens/account/BusinessProfileScreen'),
+);
+
+/** In the order shown. `icon` is an Ionicons name that also has an `-outline` form. */
+export const TABS = [
+  { name: 'Home', path: '', icon: 'home', component: HomeScreen },
+  { name: 'Cart', path: 'cart', icon: 'cart', component: CartScreen },
+];
+
+/** Screens above the tabs. `staff: true` here or on a tab keeps it from buyers. */
+export const STACK = [
+  { name: 'ProductList', path: 'products', component: ProductListScreen },
+  { name: 'Product', path: 'products/:productId', component: ProductDetailScreen },
+  { name: 'CartPage', path: 'cart/review', component: CartScreen },
+  { name: 'BusinessProfile', path: 'account/profile', component: BusinessProfileScreen },
+];

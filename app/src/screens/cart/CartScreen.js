@@ -1,0 +1,85 @@
+import { useFocusEffect, useIsFocused } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
+import { useDispatch, useSelector } from 'react-redux';
+import { Button } from '../../components/Button';
+import { CartList, SyncNotices } from '../../components/cart/CartList';
+import { Dialog } from '../../components/Dialog';
+import { Screen } from '../../components/Screen';
+import { EmptyState, ErrorState, Skeleton } from '../../components/States';
+import { useGo } from '../../hooks/useGo';
+import { emptyCart } from '../../store/cartActions';
+import { selectCartCount } from '../../store/cartSelectors';
+import { flushCart } from '../../store/cartSync';
+import { countOf } from '../../utils/text';
+
+function NothingInCart() {
+  const dispatch = useDispatch();
+  const go = useGo();
+  const loaded = useSelector((state) => state.cart.loaded);
+  const error = useSelector((state) => state.cart.error);
+  if (!loaded)
+    return error ? (
+      <ErrorState error={error} onRetry={() => dispatch(flushCart())} />
+    ) : (
+      <Skeleton />
+    );
+  return (
+    <>
+      <SyncNotices />
+      <EmptyState
+        icon="cart-outline"
+        title="Your cart is empty"
+        message="Tap + or type a quantity on any product."
+        action={{ title: 'Browse products', onPress: () => go.to('ProductList') }}
+      />
+    </>
+  );
+}
+
+function Cart() {
+  const dispatch = useDispatch();
+  const count = useSelector(selectCartCount);
+  const [asking, setAsking] = useState(false);
+  const close = () => setAsking(false);
+  const empty = () => {
+    close();
+    dispatch(emptyCart());
+  };
+  return (
+    <Screen
+      title="Cart"
+      subtitle={count > 0 && countOf(count, 'item')}
+      actions={
+        count > 0 && (
+          <Button title="Empty cart" kind="plain" compact onPress={() => setAsking(true)} />
+        )
+      }
+    >
+      {count > 0 ? <CartList /> : <NothingInCart />}
+      {asking && (
+        <Dialog
+          title="Empty your cart?"
+          message={`This removes ${countOf(count, 'item')}.`}
+          onClose={close}
+          actions={[
+            { title: 'Keep them', onPress: close },
+            { title: 'Remove all', kind: 'danger', onPress: empty },
+          ]}
+        />
+      )}
+    </Screen>
+  );
+}
+
+export default function CartScreen({ navigation }) {
+  const dispatch = useDispatch();
+  // Another tab being in front is no reason to redraw the cart on every tap there.
+  const { type, routes, index } = navigation.getState();
+  const behindAnotherTab = !useIsFocused() && type === 'tab' && routes[index].name !== 'Cart';
+  useFocusEffect(
+    useCallback(() => {
+      dispatch(flushCart());
+    }, [dispatch]),
+  );
+  return behindAnotherTab ? null : <Cart />;
+}

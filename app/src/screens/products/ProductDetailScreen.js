@@ -1,0 +1,130 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
+import { formatRupees } from '#rules/money.js';
+import { minimumQty, priceWithGst, stockLevel } from '#rules/products.js';
+import { formatQty, formatUnits, stepUp } from '#rules/quantities.js';
+import { BrowseScreen } from '../../components/BrowseScreen';
+import { Notice } from '../../components/Notice';
+import { Picture } from '../../components/Picture';
+import { MissingBrandsNotice } from '../../components/product/MissingBrandsNotice';
+import { OfferTag, Price, StockTag } from '../../components/product/ProductParts';
+import { LinkRow, ValueRow } from '../../components/Rows';
+import { Page } from '../../components/Screen';
+import { Section } from '../../components/Section';
+import { EmptyState } from '../../components/States';
+import { Tag } from '../../components/Tag';
+import { Heading, Text } from '../../components/Text';
+import { useGo } from '../../hooks/useGo';
+import { selectCartQty, selectProductOf } from '../../store/cartSelectors';
+import { selectBrand } from '../../store/catalogue';
+import { selectOffers } from '../../store/sections';
+import { layout, size } from '../../styles/theme';
+import { offerTone, shownOffer, shownPrice, unitLabel } from '../../utils/prices';
+import { AddToCart } from './AddToCart';
+import { PriceSlabs } from './PriceSlabs';
+import { ProductPictures } from './ProductPictures';
+
+function Overview({ product, offers, brand }) {
+  const go = useGo();
+  const offer = shownOffer(product, offers);
+  const withGst = priceWithGst(shownPrice(product, offers), product.gstRatePct);
+  return (
+    <Section>
+      <ProductPictures product={product} />
+      <Heading variant="title">{product.name}</Heading>
+      <View>
+        <Price product={product} offers={offers} variant="display" />
+        <Text variant="small" tone="muted">
+          per {unitLabel(product)}, {formatRupees(withGst)} with GST · MRP{' '}
+          {formatRupees(product.mrpPaise)}
+        </Text>
+      </View>
+      <View style={layout.wrap}>
+        <OfferTag kind={offer?.kind} />
+        <StockTag product={product} />
+        {product.eco && <Tag label="Eco" icon="leaf" tone="success" />}
+      </View>
+      {offer?.maxPacks < Infinity && (
+        <Notice
+          tone={offerTone(offer.kind)}
+          icon="pricetag"
+          message={`The offer covers ${formatQty(product, offer.maxPacks * product.packSize)}. More are charged at the usual price.`}
+        />
+      )}
+      {brand && (
+        <LinkRow
+          role="link"
+          left={<Picture url={brand.logoUrl} size={40} icon="ribbon-outline" />}
+          title={brand.name}
+          detail="See the whole range"
+          onPress={() => go.to('Brand', { brandId: brand.id })}
+        />
+      )}
+    </Section>
+  );
+}
+
+function Facts({ product }) {
+  return (
+    <Section title="Details">
+      {product.description ? <Text>{product.description}</Text> : null}
+      <ValueRow label="SKU" value={product.sku} />
+      <ValueRow label="Pack size" value={formatUnits(product, product.packSize)} />
+      <ValueRow label="Minimum order" value={formatQty(product, minimumQty(product))} />
+      <ValueRow label="MRP" value={formatRupees(product.mrpPaise)} />
+      <ValueRow label="HSN code" value={product.hsn} />
+      <ValueRow label="GST rate" value={`${product.gstRatePct}%`} />
+    </Section>
+  );
+}
+
+function ProductDetail({ product }) {
+  const offers = useSelector((state) => selectOffers(state, product.id));
+  const brand = useSelector((state) => selectBrand(state, product.brandId));
+  const inCart = useSelector((state) => selectCartQty(state, product.id));
+  const [chosenQty, setChosenQty] = useState(null);
+  const soldOut = !product.active || stockLevel(product) === 'out';
+  const qty = chosenQty ?? (inCart || (soldOut ? 0 : stepUp(product, 0, offers)));
+  return (
+    <BrowseScreen
+      title={brand?.name ?? 'Product'}
+      footer={
+        <AddToCart
+          product={product}
+          qty={qty}
+          onChange={setChosenQty}
+          onAdded={() => setChosenQty(null)}
+        />
+      }
+    >
+      <Page style={styles.page}>
+        <Overview product={product} offers={offers} brand={brand} />
+        <Section title="Price slabs">
+          <PriceSlabs product={product} qty={qty} onChoose={setChosenQty} disabled={soldOut} />
+        </Section>
+        <Facts product={product} />
+      </Page>
+    </BrowseScreen>
+  );
+}
+
+/** Params: `productId`. */
+export default function ProductDetailScreen({ route }) {
+  const go = useGo();
+  const product = useSelector((state) => selectProductOf(state)(route.params.productId));
+  if (product) return <ProductDetail key={product.id} product={product} />;
+  return (
+    <BrowseScreen title="Product">
+      <MissingBrandsNotice />
+      <EmptyState
+        icon="cube-outline"
+        title="We can't find this product"
+        message="It may no longer be sold."
+        action={{ title: 'See all products', onPress: () => go.replace('ProductList') }}
+      />
+    </BrowseScreen>
+  );
+}
+
+const styles = StyleSheet.create({ page: { paddingBottom: size.cartBarRoom } });

@@ -1,0 +1,92 @@
+import { useMemo, useState } from 'react';
+import { useSelector } from 'react-redux';
+import { categoryFamily } from '#rules/browse.js';
+import { BrowseScreen } from '../../components/BrowseScreen';
+import { PillStrip } from '../../components/PillStrip';
+import { MissingBrandsNotice } from '../../components/product/MissingBrandsNotice';
+import { NoProducts, ProductFilters, ViewToggle } from '../../components/product/ProductFilters';
+import { ProductGrid } from '../../components/product/ProductGrid';
+import { useProductFilters } from '../../hooks/useProductFilters';
+import { selectBrand, selectCategories, selectProducts } from '../../store/catalogue';
+import { selectLiveSections } from '../../store/sections';
+import { countOf } from '../../utils/text';
+
+const ALL = { key: 'all', label: 'All' };
+
+function inCategory(products, categories, categoryId) {
+  const family = categoryFamily(categories, categoryId);
+  return products.filter((product) => family.has(product.categoryId));
+}
+
+/** The products that the route's params name, and what to call them. */
+function useRange({ categoryId, brandId, sectionId, eco }) {
+  const all = useSelector(selectProducts);
+  const categories = useSelector(selectCategories);
+  const brand = useSelector((state) => selectBrand(state, brandId));
+  const section = useSelector(selectLiveSections).find(({ id }) => id === sectionId);
+  const products = useMemo(
+    () =>
+      (categoryId ? inCategory(all, categories, categoryId) : all).filter(
+        (product) =>
+          (!brandId || product.brandId === brandId) &&
+          (!eco || product.eco) &&
+          (!sectionId || section?.offerPricePaise[product.id] !== undefined),
+      ),
+    [all, categories, categoryId, brandId, eco, sectionId, section],
+  );
+  const category = categories.find(({ id }) => id === categoryId);
+  const offerTitle = sectionId && (section?.title ?? 'This offer is not on');
+  return {
+    products,
+    categories,
+    title: offerTitle ?? brand?.name ?? category?.name ?? (eco ? 'Eco range' : 'All products'),
+  };
+}
+
+/** Params, all optional: `categoryId`, `brandId`, `sectionId`, `eco`. */
+export default function ProductListScreen({ route: { params = {} }, navigation }) {
+  const { products, categories, title } = useRange(params);
+  const [chosenKey, setChosenKey] = useState(ALL.key);
+  const parts = useMemo(
+    () =>
+      categories
+        .filter(({ parentId }) => (parentId ?? undefined) === params.categoryId)
+        .map(({ id, name }) => ({
+          key: id,
+          label: name,
+          range: inCategory(products, categories, id),
+        }))
+        .filter(({ range }) => range.length > 0),
+    [categories, products, params.categoryId],
+  );
+  const chosen = parts.find(({ key }) => key === chosenKey);
+  const browse = useProductFilters(chosen?.range ?? products);
+
+  function clear() {
+    browse.clear();
+    setChosenKey(ALL.key);
+    if (products.length === 0) navigation.replaceParams({});
+  }
+
+  return (
+    <BrowseScreen
+      title={title}
+      subtitle={`${countOf(browse.items.length, 'product')} · prices each, before GST`}
+      actions={<ViewToggle />}
+    >
+      <PillStrip
+        pills={[ALL, ...parts.map(({ key, label }) => ({ key, label }))]}
+        selectedKey={chosen?.key ?? ALL.key}
+        onSelect={setChosenKey}
+        search={{ label: 'Search this list', value: browse.query, onChange: browse.setQuery }}
+        right={<ProductFilters browse={browse} />}
+      />
+      <MissingBrandsNotice brandId={params.brandId} />
+      {browse.items.length > 0 ? (
+        <ProductGrid items={browse.items} resetKey={chosenKey + browse.choiceKey} />
+      ) : (
+        <NoProducts onClear={clear} />
+      )}
+    </BrowseScreen>
+  );
+}

@@ -1,0 +1,91 @@
+// The only code that calls the server. It never throws: every call gives `{ data }` or
+// `{ error: { status, code, message, fields?, lines? } }`, with status 0 when no answer came.
+import { SERVER_URL } from '../config/server';
+import { setServerTime } from './clock';
+
+const TIMEOUT_MS = 15_000;
+const RETRY_AFTER_MS = 400;
+const GATEWAY_STATUSES = [502, 503, 504];
+
+const failure = (code, message, status = 0) => ({ error: { status, code, message } });
+const UNREACHABLE = failure(
+  'offline',
+  "We can't reach the shop. Check your connection and try again.",
+);
+const TIMED_OUT = failure('timeout', 'The shop took too long to answer. Try again.');
+const ACCOUNT_CHANGED = failure('account_changed', 'You have been signed out.');
+
+let client = { token: () => null, onReachable() {}, onUnauthorized() {} };
+
+/** Ties the client to the store: `{ token(), onReachable(boolean), onUnauthorized() }`. */
+export function connectApi(callbacks) {
+  client = callbacks;
+}
+
+/** A full address for a path that the server gave, such as a picture's. */
+export const serverUrl = (url) => (url?.startsWith('/') ? SERVER_URL + url : url);
+
+/** Whether the same call may succeed later, as opposed to having been refused. */
+export const isPassing = ({ status }) => status === 0 || status === 429 || status >= 500;
+
+function withQuery(path, params = {}) {
+  const query = Object.entries(params)
+    .filter(([, value]) => value != null && value !== '')
+    .map(([name, value]) => `${name}=${encodeURIComponent(value)}`);
+  return query.length ? `${path}?${query.join('&')}` : path;
+}
+
+function readAnswer({ ok, status }, text) {
+  let body;
+  try {
+    body = text ? JSON.parse(text) : null;
+  } catch {
+    // Not the shop speaking: a proxy's error page, or a Wi-Fi sign-in page.
+    return UNREACHABLE;
+  }
+  if (ok) return { data: body };
+  if (body?.error?.message) return { error: { ...body.error, status } };
+  if (GATEWAY_STATUSES.includes(status)) return UNREACHABLE;
+  return failure('server_error', 'Something went wrong at the shop. Try again.', status);
+}
+
+async function send(url, init, timeoutMs) {
+  const controller = new AbortController();
+  const timer = setTimeout(() => controller.abort(), timeoutMs);
+  try {
+    const response = await fetch(url, { ...init, signal: controller.signal });
+    const serverTime = Number(response.headers.get('X-Server-Time'));
+    if (serverTime) setServerTime(serverTime);
+    return readAnswer(response, await response.text());
+  } catch {
+    return controller.signal.aborted ? TIMED_OUT : UNREACHABLE;
+  } finally {
+    clearTimeout(timer);
+  }
+}
+
+/** `body` is sent as JSON; `file` (a Blob or bytes) is sent as it is, with `contentType`. */
+export async function request(
+  path,
+  { method = 'GET', params, body, file, contentType, headers, timeoutMs = TIMEOUT_MS } = {},
+) {
+  const token = client.token();
+  const init = { method, headers: { ...headers }, body: file ?? JSON.stringify(body) };
+  if (token) init.headers.Authorization = `Bearer ${token}`;
+  if (file) init.headers['Content-Type'] = contentType ?? 'application/octet-stream';
+  else if (body) init.headers['Content-Type'] = 'application/json';
+
+  const url = SERVER_URL + withQuery(path, params);
+  let result = await send(url, init, timeoutMs);
+  const repeatable = method === 'GET' || method === 'PUT' || headers?.['Idempotency-Key'];
+  if (result === UNREACHABLE && repeatable) {
+    await new Promise((resolve) => setTimeout(resolve, RETRY_AFTER_MS));
+    result = await send(url, init, timeoutMs);
+  }
+
+  client.onReachable(result.error?.status !== 0);
+  // An answer for one account must never land in the next one's state.
+  if (token && token !== client.token()) return ACCOUNT_CHANGED;
+  if (token && result.error?.status === 401) client.onUnauthorized();
+  return result;
+}

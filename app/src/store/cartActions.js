@@ -1,0 +1,65 @@
+import { editCart, MAX_CART_LINES } from '#rules/cart.js';
+import { cartUpdated } from './cart';
+import { marketOf } from './cartQueue';
+import { selectProductOf } from './cartSelectors';
+import { sectionsClockRead } from './sections';
+import { showToast } from './toast';
+
+const CART_FULL = `A cart holds ${MAX_CART_LINES} products. Order these first, or remove some.`;
+
+/**
+ * Sets quantities at once and queues them for the server. `changes` is `[{ product, qty }]`, where 0
+ * removes. Returns false, having said why, if the cart would be over its limit.
+ */
+export const setQuantities = (changes) => (dispatch, getState) => {
+  if (changes.length === 0) return true;
+  const state = getState();
+  const { cart } = state;
+  const uncopied = changes.filter(({ product }) => !cart.products[product.id]);
+  const products = uncopied.length
+    ? {
+        ...cart.products,
+        ...Object.fromEntries(uncopied.map(({ product }) => [product.id, product])),
+      }
+    : cart.products;
+  const edit = { lines: changes.map(({ product, qty }) => ({ productId: product.id, qty })) };
+  const items = editCart(cart.items, edit, marketOf(state, products));
+  if (items.length > MAX_CART_LINES && items.length > cart.items.length) {
+    dispatch(showToast(CART_FULL, 'danger'));
+    return false;
+  }
+  // The server is told which prices were on screen, in case they have moved by the time it hears.
+  const seen = new Map(items.map((item) => [item.productId, item.seen]));
+  const lines = edit.lines.map((line) => ({ ...line, seen: seen.get(line.productId) }));
+  dispatch(cartUpdated({ items, products, queue: [...cart.queue, { lines }] }));
+  return true;
+};
+
+export const setQuantity = (product, qty) => setQuantities([{ product, qty }]);
+
+export const emptyCart = () => (dispatch, getState) => {
+  const productOf = selectProductOf(getState());
+  dispatch(
+    setQuantities(
+      getState().cart.items.map(({ productId }) => ({ product: productOf(productId), qty: 0 })),
+    ),
+  );
+};
+
+export const dismissNotices = (productIds) => (dispatch, getState) => {
+  dispatch(sectionsClockRead());
+  const { cart } = getState();
+  const edit = { dismiss: productIds };
+  dispatch(
+    cartUpdated({
+      items: editCart(cart.items, edit, marketOf(getState())),
+      queue: [...cart.queue, edit],
+    }),
+  );
+};
+
+export const dismissRefusal = () => cartUpdated({ refusal: null });
+
+/** Taxes the cart for delivery to `address`, or to the billing address when it is null. */
+export const chooseAddress = (address) =>
+  cartUpdated({ addressId: address?.id ?? null, deliveryState: address?.state ?? null });

@@ -1,0 +1,125 @@
+// The whole catalogue in memory. Its reducer is a plain function: Immer would walk every product.
+import { createAction, createSelector } from '@reduxjs/toolkit';
+import { groupBy } from '../utils/groupBy';
+import { sameData } from '../utils/sameData';
+import { byName } from '../utils/text';
+
+export const catalogueRestored = createAction('catalogue/restored');
+/** Any of `products`, `stock`, `brands` and `categories`; with `revision` once a sync is whole. */
+export const catalogueChanged = createAction('catalogue/changed');
+export const catalogueFailed = createAction('catalogue/failed');
+export const catalogueStored = createAction('catalogue/stored');
+export const catalogueDropped = createAction('catalogue/dropped');
+
+const EMPTY = {
+  revision: null,
+  error: null,
+  // Archived products stay in `byId`, for carts and links. `byBrand` has those on sale, by name.
+  byId: new Map(),
+  byBrand: new Map(),
+  brands: [],
+  categories: [],
+  // Brands whose products are not in memory, and brands that did not fit in the device's storage.
+  missingBrandIds: [],
+  unstoredBrandIds: [],
+};
+
+function mergeRecords(records, changed = []) {
+  const merged = new Map(records.map((record) => [record.id, record]));
+  const different = changed.filter((record) => !sameData(merged.get(record.id), record));
+  for (const record of different) merged.set(record.id, record);
+  return different.length ? [...merged.values()] : records;
+}
+
+function mergeProducts(state, { products = [], stock = {} }) {
+  const changed = new Map();
+  for (const product of products) {
+    const before = state.byId.get(product.id);
+    if (!before || Object.keys(before).some((field) => !sameData(before[field], product[field])))
+      changed.set(product.id, product);
+  }
+  for (const [id, count] of Object.entries(stock)) {
+    const product = changed.get(id) ?? state.byId.get(id);
+    if (product && product.stock !== count) changed.set(id, { ...product, stock: count });
+  }
+  if (changed.size === 0) return null;
+
+  const byId = new Map(state.byId);
+  const byBrand = new Map(state.byBrand);
+  const brandIds = new Set();
+  for (const product of changed.values()) {
+    brandIds.add(product.brandId).add((byId.get(product.id) ?? product).brandId);
+    byId.set(product.id, product);
+  }
+  const arrivals = groupBy(changed.values(), (product) => product.brandId);
+  for (const brandId of brandIds) {
+    const unchanged = (byBrand.get(brandId) ?? []).filter(({ id }) => !changed.has(id));
+    const range = [...unchanged, ...(arrivals.get(brandId) ?? []).filter(({ active }) => active)];
+    if (range.length) byBrand.set(brandId, range.sort(byName));
+    else byBrand.delete(brandId);
+  }
+  return { byId, byBrand };
+}
+
+export function catalogueReducer(state = EMPTY, { type, payload }) {
+  switch (type) {
+    case catalogueRestored.type: {
+      const byId = new Map();
+      for (const range of payload.byBrand.values())
+        for (const product of range) byId.set(product.id, product);
+      return { ...EMPTY, ...payload, byId, unstoredBrandIds: payload.missingBrandIds };
+    }
+    case catalogueChanged.type:
+      return {
+        ...state,
+        ...mergeProducts(state, payload),
+        brands: mergeRecords(state.brands, payload.brands),
+        categories: mergeRecords(state.categories, payload.categories),
+        ...(payload.revision != null && {
+          revision: payload.revision,
+          error: null,
+          missingBrandIds: EMPTY.missingBrandIds,
+        }),
+      };
+    case catalogueFailed.type:
+      return { ...state, error: payload };
+    case catalogueStored.type:
+      return sameData(state.unstoredBrandIds, payload)
+        ? state
+        : { ...state, unstoredBrandIds: payload };
+    case catalogueDropped.type:
+      return EMPTY;
+    default:
+      return state;
+  }
+}
+
+const NO_PRODUCTS = [];
+const onSale = (records) => records.filter((record) => record.active !== false);
+const indexById = (records) => new Map(records.map((record) => [record.id, record]));
+const allBrands = (state) => state.catalogue.brands;
+const allCategories = (state) => state.catalogue.categories;
+
+export const selectCatalogueReady = (state) => state.catalogue.revision !== null;
+export const selectCatalogueError = (state) => state.catalogue.error;
+export const selectMissingBrandIds = (state) => state.catalogue.missingBrandIds;
+export const selectUnstoredBrandIds = (state) => state.catalogue.unstoredBrandIds;
+export const selectProductsById = (state) => state.catalogue.byId;
+export const selectProductsByBrand = (state) => state.catalogue.byBrand;
+export const selectProduct = (state, id) => state.catalogue.byId.get(id);
+export const selectBrandProducts = (state, id) => state.catalogue.byBrand.get(id) ?? NO_PRODUCTS;
+
+export const selectBrands = createSelector([allBrands], (brands) => onSale(brands).sort(byName));
+export const selectBrandsById = createSelector([allBrands], indexById);
+export const selectBrand = (state, id) => selectBrandsById(state).get(id);
+
+export const selectCategories = createSelector([allCategories], (categories) =>
+  onSale(categories).sort((a, b) => a.sort - b.sort || byName(a, b)),
+);
+export const selectCategoriesById = createSelector([allCategories], indexById);
+
+/** Everything on sale, by brand and then by name. */
+export const selectProducts = createSelector(
+  [selectBrands, selectProductsByBrand],
+  (brands, byBrand) => brands.flatMap((brand) => byBrand.get(brand.id) ?? NO_PRODUCTS),
+);

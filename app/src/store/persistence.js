@@ -1,0 +1,95 @@
+// What outlives the app: the session, and for each account its cart, offers and preferences.
+import { readCatalogue } from '../services/catalogueCache';
+import { clockSnapshot, restoreClock } from '../services/clock';
+import { load, save } from '../services/storage';
+import { cartUpdated } from './cart';
+import { marketOf, replay } from './cartQueue';
+import { catalogueRestored } from './catalogue';
+import { preferencesSet } from './preferences';
+import { sectionsReceived } from './sections';
+import { sessionRestored } from './session';
+import { showToast } from './toast';
+
+const accountKey = ({ shop, user }, name) => `account:${shop.id}:${user.id}:${name}`;
+
+const queuedProducts = ({ queue, products }) =>
+  Object.fromEntries(
+    queue
+      .flatMap((edit) => edit.lines ?? [])
+      .map(({ productId }) => [productId, products[productId]]),
+  );
+
+// The queue is kept apart from the saved cart, so that a tap writes only a few bytes.
+const ACCOUNT_RECORDS = {
+  cart: {
+    watch: ({ cart }) => [cart.saved, cart.addressId],
+    value: ({ cart: { loaded, saved, products, version, addressId, deliveryState } }) => ({
+      loaded,
+      saved,
+      products,
+      version,
+      addressId,
+      deliveryState,
+    }),
+  },
+  edits: {
+    watch: ({ cart }) => [cart.queue],
+    value: ({ cart }) => ({ queue: cart.queue, products: queuedProducts(cart) }),
+  },
+  sections: { watch: ({ sections }) => [sections.items], value: ({ sections }) => sections.items },
+  preferences: {
+    watch: ({ preferences }) => [preferences],
+    value: ({ preferences }) => preferences,
+  },
+};
+
+/** Reads an account's records, and resolves to a thunk that puts them in the store. */
+export async function loadAccount(session) {
+  const [cart, edits, sections, preferences] = await Promise.all(
+    Object.keys(ACCOUNT_RECORDS).map((name) => load(accountKey(session, name))),
+  );
+  return (dispatch, getState) => {
+    if (sections) dispatch(sectionsReceived(sections));
+    if (preferences) dispatch(preferencesSet(preferences));
+    const products = { ...cart?.products, ...edits?.products };
+    const queue = edits?.queue ?? [];
+    const items = replay(cart?.saved ?? [], queue, marketOf(getState(), products));
+    dispatch(cartUpdated({ ...cart, products, queue, items }));
+  };
+}
+
+/** Fills the store from the device, which is all that the first screen waits for. */
+export const restore = () => async (dispatch) => {
+  const [session, clock] = await Promise.all([load('session'), load('clock')]);
+  if (clock) restoreClock(clock);
+  const catalogue = session?.shop && (await readCatalogue(session.shop.id));
+  if (catalogue) dispatch(catalogueRestored(catalogue));
+  if (session?.token) dispatch(await loadAccount(session));
+  dispatch(sessionRestored(session));
+};
+
+export const saveClock = () => save('clock', clockSnapshot());
+
+/** Writes each record when it changes. Returns how to stop. */
+export function persist(store) {
+  let before = store.getState();
+  let warned = false;
+  async function keep(key, value) {
+    if ((await save(key, value)) || warned) return;
+    warned = true;
+    store.dispatch(
+      showToast("This device's storage is full. Changes made offline may be lost.", 'danger'),
+    );
+  }
+  return store.subscribe(() => {
+    const [previous, state] = [before, store.getState()];
+    before = state;
+    if (state.session !== previous.session) keep('session', state.session);
+    if (!state.session.token || !previous.session.token) return;
+    for (const [name, { watch, value }] of Object.entries(ACCOUNT_RECORDS)) {
+      const old = watch(previous);
+      if (watch(state).some((part, index) => part !== old[index]))
+        keep(accountKey(state.session, name), value(state));
+    }
+  });
+}

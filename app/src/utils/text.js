@@ -1,0 +1,30 @@
+import { formatCount } from '#rules/money.js';
+
+/** "1 product", "1,200 products" */
+export const countOf = (count, noun, plural = `${noun}s`) =>
+  `${formatCount(count)} ${count === 1 ? noun : plural}`;
+
+export const capitalised = (text) => text[0].toUpperCase() + text.slice(1);
+
+/** Orders things by name. Locale-aware comparison is too slow for a whole catalogue on a phone. */
+export function byName(a, b) {
+  const [first, second] = [a.name.toLowerCase(), b.name.toLowerCase()];
+  if (first === second) return a.id < b.id ? -1 : 1;
+  return first < second ? -1 : 1;
+}
+
+/** The products whose name or SKU holds every word of `query`. */
+export function matchProducts(products, query) {
+  const words = query.toLowerCase().split(/\s+/).filter(Boolean);
+  if (words.length === 0) return products;
+  return products.filter(({ name, sku }) => {
+    const text = `${name} ${sku}`.toLowerCase();
+    return words.every((word) => text.includes(word));
+  });
+}
+
+/** A whole number as people type it ("1,200"), or null if it is not one. */
+export function parseCount(text) {
+  const digits = text.replace(/[\s,]/g, '');
+  return /^\d+$/.test(digits) ? Number(digits) : null;
+}
