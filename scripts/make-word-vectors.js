@@ -3,6 +3,7 @@
 import { readFileSync, writeFileSync } from 'node:fs';
 import {
   DIMENSIONS,
+  EVERYDAY_WORDS,
   ROW_BYTES,
   SCALE,
   VECTORS_FILE,
@@ -11,8 +12,7 @@ import {
 } from '../server/search/word-vectors.js';
 
 const WORD_COUNT = 60_000;
-// A word's "reach" is its similarity to its 40th nearest among the 10,000 commonest words.
-const COMMON_WORDS = 10_000;
+// A word's "reach" is its similarity to its 40th nearest among the everyday words.
 const NEIGHBOURS = 40;
 
 const [sourcePath] = process.argv.slice(2);
@@ -43,9 +43,9 @@ vectors.forEach((vector, row) => {
   );
 });
 
-const similarities = new Float32Array(COMMON_WORDS);
+const similarities = new Float32Array(EVERYDAY_WORDS);
 for (let row = 0; row < words.length; row++) {
-  for (let other = 0; other < COMMON_WORDS; other++)
+  for (let other = 0; other < EVERYDAY_WORDS; other++)
     similarities[other] = other === row ? -1 : similarity(table, row, other);
   table[row * ROW_BYTES + DIMENSIONS] = toByte(similarities.sort().at(-NEIGHBOURS) * 100);
 }

@@ -51,7 +51,7 @@ const GROUPS = [
       [
         'geometry-boxes',
         'Geometry Boxes',
-        'compass box, instrument box, maths, mathematics, protractor, divider, set square, circles, angles, measuring',
+        'compass box, instrument box, maths, mathematics, protractor, divider, set square, circles, angles, measuring, trigonometry',
       ],
       [
         'art-and-craft-kits',
@@ -78,19 +78,23 @@ const GROUPS = [
       [
         'files',
         'Files',
-        'filing, records, paperwork, documents, archive, accounts, bills, audit, binder, organise papers',
+        'filing, records, paperwork, documents, archive, accounts, bills, invoices, storing, audit, binder, organise papers',
       ],
       [
         'folders',
         'Folders',
-        'documents, certificates, carry papers, interview, resume, conference, seminar, sleeve, organise papers',
+        'documents, document holder, certificates, carry papers, interview, resume, conference, seminar, sleeve, organise papers',
       ],
       [
         'calculators',
         'Calculators',
-        'calci, calculate, sums, arithmetic, accounts, accountant, billing, shop counter, tax',
+        'calci, calculate, adding, numbers, sums, arithmetic, accounts, accountant, billing, shop counter, tax',
       ],
-      ['adhesives', 'Adhesives', 'glue, gum, paste, stick, sticking, fix, bond, craft, project'],
+      [
+        'adhesives',
+        'Adhesives',
+        'glue, gum, gum bottle, paste, stick, sticking, fix, bond, craft, project',
+      ],
       [
         'tapes',
         'Tapes',

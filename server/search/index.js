@@ -7,7 +7,7 @@ import { createRanker } from './ranking.js';
 import { TRADE_WORD_SPELLINGS } from './trade-words.js';
 import { createVocabulary } from './vocabulary.js';
 import { loadWordVectors } from './word-vectors.js';
-import { skuKey } from './words.js';
+import { bareSku } from './words.js';
 
 /** Indexing gives way to other requests this often. */
 const SLICE_MS = 5;
@@ -62,12 +62,12 @@ export function createSearch(catalogue) {
   /** A SKU in any case and punctuation, the one written as typed first. */
   function withSku(query) {
     const isAsTyped = (product) => product.sku.toLowerCase() === query.trim().toLowerCase();
-    const products = inSlots(productIndex.bySku.get(skuKey(query)));
+    const products = inSlots(productIndex.bySku.get(bareSku(query)));
     return products.sort((a, b) => isAsTyped(b) - isAsTyped(a));
   }
 
   function withSkuStarting(query) {
-    const prefix = skuKey(query);
+    const prefix = bareSku(query);
     if (prefix.length < SHORTEST_SKU_PREFIX || !/^\S*[\d-]\S*$/.test(query.trim())) return [];
     const slots = [];
     productIndex.bySku.forEach((own, key) => key.startsWith(prefix) && slots.push(...own));

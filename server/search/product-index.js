@@ -1,5 +1,5 @@
 // Which products use which words. Each product has a numbered slot, and lists hold slot numbers.
-import { isNumber, pairsOf, skuKey, toWords } from './words.js';
+import { isNumber, pairsOf, bareSku, toWords } from './words.js';
 
 const append = (lists, key, slot) => {
   const list = lists.get(key);
@@ -54,7 +54,7 @@ export function createProductIndex(onWord) {
         append(lists.byDescription, pair, slot);
     });
     append(lists.byCategory, product.categoryId, slot);
-    append(lists.bySku, skuKey(product.sku), slot);
+    append(lists.bySku, bareSku(product.sku), slot);
   }
 
   function remove(id) {

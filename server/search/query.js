@@ -3,8 +3,8 @@ import { LRUCache } from 'lru-cache';
 import { READING, createSpelling, offer } from './spelling.js';
 import { TRADE_WORDS } from './trade-words.js';
 import {
-  GENERAL_WORDS,
   PURPOSE_WORDS,
+  isGeneral,
   isNumber,
   isSmall,
   joinPair,
@@ -18,7 +18,7 @@ const MAX_WORD_LENGTH = 30;
 
 // A word belongs to a category when it is closer to it than to its own everyday neighbours, by
 // `margin`. As a purpose it only orders goods that were asked for, so a weaker tie will do.
-const RELATED = { closeness: 0.4, margin: 0.06, purposeMargin: -0.04, spread: 0.04 };
+const RELATED = { closeness: 0.4, margin: 0.11, purposeMargin: -0.04, spread: 0.04 };
 
 /** Holds what it has worked out, so make a new reader whenever the indexes change. */
 export function createQueryReader(indexes) {
@@ -46,14 +46,19 @@ export function createQueryReader(indexes) {
   );
   const related = remember(relatedCategories);
 
-  /** "bluepen" and "gluestik" as two words, when the whole is no word of the shop's or of English. */
+  /** "bluepen" and "gluestik" as two words, when the whole is neither the shop's word nor a common one. */
   const split = remember((word) => {
-    if (spellWhole(word).size || isEnglish(word)) return [word];
+    if (spellWhole(word).size || vectors.isCommon(word)) return [word];
     const halves = [];
     for (let at = 2; at <= word.length - 2; at++) {
       const [head, tail] = [singular(word.slice(0, at)), word.slice(at)];
       if (isKnown(head)) halves.push([head, tail]);
     }
+    // A real word is split only into two whole names: "rollerball".
+    if (isEnglish(word))
+      return (
+        halves.find((pair) => pair.every((half) => half.length > 3 && namesGoods(half))) ?? [word]
+      );
     const makeAName = ([head, tail]) =>
       [...spellOpen(tail).keys()].some((term) => isKnown(joinPair(head, term)));
     return halves.find(makeAName) ?? halves.find(([, tail]) => isKnown(tail)) ?? [word];
@@ -76,14 +81,15 @@ export function createQueryReader(indexes) {
         for (const { terms } of [first, second]) offer(terms, pair, weight);
         // A small word counts where it is half of a size or a trade name: "A4", "post it".
         const isName = isNumber(right) ? !PURPOSE_WORDS.has(left) : TRADE_WORDS.has(pair);
-        if (isName && weight === READING.pair) first.isInName = second.isInName = true;
+        if (isName && weight === READING.pair) first.isPlain = second.isPlain = true;
       }
   }
 
-  /** A category's name, or one of its keywords that products are also called by: "glue". */
+  /** A category's name, or a keyword that names products ("glue") or is no everyday word ("binder"). */
   const isKindOfGoods = (term) =>
     categoryIndex.goods.has(term) ||
-    (categoryIndex.wholeKeywords.has(term) && productIndex.byName.has(term));
+    (categoryIndex.wholeKeywords.has(term) &&
+      (productIndex.byName.has(term) || !vectors.isEveryday(term)));
 
   function toPart({ word, terms }, isPurpose) {
     for (const [term, weight] of [...terms])
@@ -111,11 +117,12 @@ export function createQueryReader(indexes) {
       .slice(0, MAX_WORDS);
     const words = typed.map((word, at) => {
       const spelled = at === typed.length - 1 ? spellOpen(word) : spellWhole(word);
-      return { word, spelled, terms: new Map(spelled), isInName: false };
+      const isPlain = !isSmall(word) && !isGeneral(word, typed[at - 1]);
+      return { word, spelled, terms: new Map(spelled), isPlain };
     });
     for (let at = 1; at < words.length; at++) joinNeighbours(words[at - 1], words[at]);
 
-    const isPlain = ({ word, isInName }) => isInName || !(isSmall(word) || GENERAL_WORDS.has(word));
+    const isPlain = (word) => word.isPlain;
     const subjectAt = words.findIndex(isPlain);
     // With nothing else typed, "a" and "light" are taken at face value.
     if (subjectAt < 0) return words.slice(-1).map((word) => toPart(word, false));

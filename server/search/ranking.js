@@ -5,7 +5,7 @@ const WEIGHT = {
   description: 0.35,
   // A word in both a product's own text and its category's: "pen" for a pen, not for a pen stand.
   agreement: 0.4,
-  purpose: 0.7,
+  purpose: 1,
   // Of equal matches the plainest name comes first, and those out of stock last.
   eachWordOfName: -0.0125,
   inStock: 0.12,
@@ -28,14 +28,16 @@ function countBits(bits) {
 }
 
 /** The lists of slots that one word reaches, weightiest first. */
-function sourcesOf({ terms, categories }, productIndex, categoryIndex) {
+function sourcesOf({ terms, categories, isHead, isGoods }, productIndex, categoryIndex) {
   const sources = [];
   const add = (slots, weight, isCategory) => slots && sources.push({ slots, weight, isCategory });
   const byCategory = new Map(categories);
   for (const [term, weight] of terms) {
     add(productIndex.byName.get(term), weight, false);
     add(productIndex.byBrand.get(term), weight * WEIGHT.brand, false);
-    add(productIndex.byDescription.get(term), weight * WEIGHT.description, false);
+    // A notebook is not a pen because its description mentions one.
+    if (!(isHead && isGoods))
+      add(productIndex.byDescription.get(term), weight * WEIGHT.description, false);
     for (const [id, share] of categoryIndex.byTerm.get(term) ?? [])
       byCategory.set(id, Math.max(byCategory.get(id) ?? 0, weight * share));
   }
@@ -52,7 +54,8 @@ function rarityOf(sources, productCount) {
 /** Working arrays by slot, and the first `count` of `slots`: those that a word has reached. */
 const createTally = (size) => ({
   masks: new Int32Array(size),
-  scores: new Float32Array(size),
+  headScores: new Float32Array(size),
+  otherScores: new Float32Array(size),
   purposeScores: new Float32Array(size),
   slots: new Int32Array(size),
   count: 0,
@@ -72,8 +75,8 @@ function addScores(tally, totals, source, weight, bit, otherBit) {
   tally.count = count;
 }
 
-function addWord(tally, { sources, bit, isPurpose }, share) {
-  const totals = isPurpose ? tally.purposeScores : tally.scores;
+function addWord(tally, { sources, bit, isPurpose, isHead }, share) {
+  const totals = isPurpose ? tally.purposeScores : isHead ? tally.headScores : tally.otherScores;
   for (const { slots, weight, isCategory } of sources) {
     const [own, other] = isCategory ? [bit << 1, bit] : [bit, bit << 1];
     addScores(tally, totals, slots, weight * share, own, other);
@@ -90,16 +93,13 @@ function withAllWords({ masks, slots }, count, products, subject) {
   return found;
 }
 
-/**
- * Half a query or more will do if it has the kind of goods and the noun that ends the query:
- * "jumbo pen" finds pens, but "pen drive" and "office chair" find nothing.
- */
-function withMostWords({ masks, slots, count }, products, { subject, goods, head }) {
-  let most = Math.ceil(countBits(subject) / 2);
+/** Those with the most of the `wanted` words: at least `fewest`, a `goods` word, and the `head`. */
+function withMostWords({ masks, slots, count }, products, { wanted, fewest, goods, head }) {
+  let most = fewest;
   let found = [];
   for (let at = 0; at < count; at++) {
     const slot = slots[at];
-    const matched = wordsIn(masks[slot]) & subject;
+    const matched = wordsIn(masks[slot]) & wanted;
     if (!((masks[slot] >> 1) & goods) || (matched & head) !== head) continue;
     const words = countBits(matched);
     if (words < most || products[slot] === null) continue;
@@ -109,15 +109,36 @@ function withMostWords({ masks, slots, count }, products, { subject, goods, head
   return found;
 }
 
+/** What to offer when no product has every word of the subject. */
+function nextBest(tally, products, parts, subject) {
+  // Part of the subject will do if it has the kind of goods and the noun that ends the subject:
+  // "jumbo pen" finds pens, but "pen drive" and "office chair" find nothing.
+  const goods = subject & bitsOf(parts, (part) => part.isGoods);
+  const head = bitsOf(parts, (part) => part.isHead);
+  const fewest = head & goods ? 1 : Math.ceil(countBits(subject) / 2);
+  const found = withMostWords(tally, products, { wanted: subject, fewest, goods, head });
+  if (found.length) return found;
+  // A sentence may name no goods at all. That noun and half the words must then agree.
+  const all = bitsOf(parts, () => true);
+  const half = Math.max(2, Math.ceil(parts.length / 2));
+  return withMostWords(tally, products, { wanted: all, fewest: half, goods: all, head });
+}
+
 /** Best first, by counting: a comparison sort of a large result would be most of the request. */
-function inOrder(found, { scores, purposeScores }, { products, nameLengths }) {
-  const least = WORTH_SHOWING * found.reduce((best, slot) => Math.max(best, scores[slot]), 0);
+function inOrder(found, { headScores, otherScores, purposeScores }, { products, nameLengths }) {
+  let [best, bestHead] = [0, 0];
+  for (const slot of found) {
+    const total = headScores[slot] + otherScores[slot];
+    if (total > best) [best, bestHead] = [total, headScores[slot]];
+  }
   const steps = [];
   for (const slot of found) {
-    if (scores[slot] < least) continue;
+    const total = headScores[slot] + otherScores[slot];
+    // The head noun is judged alone too, or "A4 paper" would list every A4 folder.
+    if (total < best * WORTH_SHOWING || headScores[slot] < bestHead * WORTH_SHOWING) continue;
     const product = products[slot];
     const score =
-      scores[slot] +
+      total +
       purposeScores[slot] * WEIGHT.purpose +
       nameLengths[slot] * WEIGHT.eachWordOfName +
       (product.stock > 0 ? WEIGHT.inStock : 0);
@@ -131,7 +152,8 @@ export function createRanker() {
 
   function clearTally(size) {
     if (tally.masks.length < size) tally = createTally(size);
-    for (const array of [tally.masks, tally.scores, tally.purposeScores]) array.fill(0);
+    const { masks, headScores, otherScores, purposeScores } = tally;
+    for (const array of [masks, headScores, otherScores, purposeScores]) array.fill(0);
     tally.count = 0;
   }
 
@@ -141,8 +163,7 @@ export function createRanker() {
     const { products } = productIndex;
     const words = parts.map((part, at) => {
       const sources = sourcesOf(part, productIndex, categoryIndex);
-      const { isPurpose } = part;
-      return { sources, isPurpose, bit: ownBit(at), rarity: rarityOf(sources, products.length) };
+      return { ...part, sources, bit: ownBit(at), rarity: rarityOf(sources, products.length) };
     });
     const rarest = Math.max(...words.map(({ rarity }) => rarity));
 
@@ -155,11 +176,7 @@ export function createRanker() {
 
     const subject = bitsOf(parts, (part) => !part.isPurpose);
     let found = withAllWords(tally, candidates, products, subject);
-    if (!found.length && allowPartial) {
-      const goods = subject & bitsOf(parts, (part) => part.isGoods);
-      const head = bitsOf(parts, (part) => part.isHead);
-      found = withMostWords(tally, products, { subject, goods, head });
-    }
+    if (!found.length && allowPartial) found = nextBest(tally, products, parts, subject);
     return inOrder(found, tally, productIndex);
   };
 }

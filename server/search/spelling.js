@@ -10,7 +10,7 @@ export const READING = {
   prefix: 0.8,
   twoTypos: 0.7,
   otherForm: 0.7,
-  compound: 0.7,
+  compound: 0.9,
   meaning: 0.5,
 };
 /** A guess is worth this much less when there is a better reading. */
@@ -44,9 +44,12 @@ export function createSpelling({ productIndex, categoryIndex, vocabulary, vector
 
   function corrections(word) {
     // A common word was meant as typed: "banana" is no slip for "bandana".
-    const nearest = near(word, 1).filter(
-      ([other]) => !vectors.isCommon(word) || isSlip(word, other),
-    );
+    const isLikely = (other) => {
+      if (vectors.isCommon(word)) return isSlip(word, other);
+      // People seldom get the first letter wrong, and "mutton" is not "button".
+      return other[0] === word[0] || (!isEnglish(word) && namesGoods(other));
+    };
+    const nearest = near(word, 1).filter(([other]) => isLikely(other));
     if (nearest.length) return nearest.map(([other]) => [other, READING.typo]);
     // Two changes turn almost any real word, or short one, into another.
     if (isEnglish(word) || word.length < 6) return [];

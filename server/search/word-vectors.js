@@ -10,6 +10,7 @@ export const ROW_BYTES = DIMENSIONS + 1;
 export const SCALE = 256;
 
 // Rows run from the commonest word to the rarest.
+export const EVERYDAY_WORDS = 10_000;
 const COMMON_WORDS = 30_000;
 
 /** The cosine between two rows. */
@@ -30,6 +31,7 @@ export async function loadWordVectors() {
     /** Undefined for an unknown word. Words arrive singular, and some are known only as plurals. */
     rowOf: (word) => rows.get(word) ?? rows.get(`${word}s`),
     isCommon: (word) => rows.get(word) < COMMON_WORDS || rows.get(`${word}s`) < COMMON_WORDS,
+    isEveryday: (word) => rows.get(word) < EVERYDAY_WORDS,
     similarity: (row, otherRow) => similarity(table, row, otherRow),
     /** How similar the word is to the edge of its own neighbourhood in everyday English. */
     reach: (row) => table[row * ROW_BYTES + DIMENSIONS] / 100,

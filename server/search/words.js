@@ -16,11 +16,17 @@ const FILLER_WORDS = set(
 export const isSmall = (word) => FILLER_WORDS.has(word) || PURPOSE_WORDS.has(word);
 
 /** Everyday words of any order: a product that has one comes first, but none has to. */
-export const GENERAL_WORDS = set(
+const GENERAL_WORDS = set(
   'make keep put get hold take give carry help very new old big small large little long short ' +
     'thick thin heavy light strong sturdy durable easy simple safe fancy special regular ' +
-    'pack packet dozen set price rate rupee rs online',
+    'machine size type pack packet dozen set price rate rupee rs online',
 );
+
+const COLOURS = set('blue black red green yellow white pink orange violet purple brown grey');
+
+/** "Blue colour pen" asks for no more than "blue pen". */
+export const isGeneral = (word, previous) =>
+  GENERAL_WORDS.has(word) || (/^colou?r$/.test(word) && COLOURS.has(previous));
 
 // Numbers part from letters, so "0.5mm" and "0.5 mm" agree; "A4" is put together again as a pair.
 const WORD = /\d*\.\d+|\d+|[\p{L}\p{M}]+/gu;
@@ -52,4 +58,4 @@ export const joinPair = (first, second) =>
 export const pairsOf = (words) => words.slice(1).map((word, at) => joinPair(words[at], word));
 
 /** A SKU without case, spaces or punctuation. */
-export const skuKey = (sku) => sku.toLowerCase().replace(/[^\p{L}\p{N}]/gu, '');
+export const bareSku = (sku) => sku.toLowerCase().replace(/[^\p{L}\p{N}]/gu, '');
