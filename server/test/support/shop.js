@@ -28,7 +28,7 @@ function movableClock() {
 
 /**
  * The real server on an empty database and a free loopback port, with the helpers of `actorsFor`
- * unless `demo` is false. `prepare(shop, app)` runs before it listens.
+ * unless `demo` is false. `prepare(shop, app, clock)` runs before it listens.
  */
 export async function startShop({ demo = true, env, googleKeys, prepare } = {}) {
   const database = await emptyDatabase();
@@ -42,7 +42,7 @@ export async function startShop({ demo = true, env, googleKeys, prepare } = {}) 
     { now: clock.now, googleKeys },
   );
   const app = await buildApp(shop, { serializerCompiler: checkedSerializer });
-  await prepare?.(shop, app);
+  await prepare?.(shop, app, clock);
   const url = await app.listen({ port: 0, host: '127.0.0.1' });
   const actors = demo ? await actorsFor(url) : {};
 
