@@ -5,7 +5,8 @@ import { pageOfArray } from '../http/schemas.js';
 /** The listed products that a query draws on, in its order. A search keeps its ranking unless sorted. */
 async function candidates(shop, { q, sectionId, brandId, categoryId, sort }) {
   const { catalogue } = shop;
-  const scope = [catalogue.isListed];
+  // Search gives listed products only.
+  const scope = q ? [] : [catalogue.isListed];
   if (brandId) scope.push((product) => product.brandId === brandId);
   if (categoryId) {
     const family = categoryFamily([...catalogue.categories.values()], categoryId);
@@ -15,7 +16,7 @@ async function candidates(shop, { q, sectionId, brandId, categoryId, sort }) {
   if (sectionId) scope.push((product) => section?.offerPricePaise[product.id] !== undefined);
   const narrow = (products) =>
     sortProducts(
-      products.filter((product) => scope.every((test) => test(product))),
+      scope.reduce((kept, test) => kept.filter(test), products),
       sort,
     );
 
