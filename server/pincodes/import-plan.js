@@ -1,4 +1,5 @@
 import { changesBetween, importResult } from '../spreadsheets/import-result.js';
+import { inSlices } from '../spreadsheets/in-slices.js';
 
 const FIELDS = [
   { name: 'state', label: 'State', text: String },
@@ -30,19 +31,20 @@ function merge(entry, current, newDeliveryDays) {
 
 /**
  * Works out what a list from `readPincodeList` does, given `pincodeOf(code)` and the `deliveryDays`
- * of new pincodes that have none. Gives the `result` for staff and the whole `pincodes` to save.
+ * of new pincodes that have none. Gives the `result` for staff and the whole `records` to save.
  */
-export function planPincodes(list, { pincodeOf, deliveryDays }) {
+export async function planPincodes(list, { pincodeOf, deliveryDays }) {
   const outcome = importResult(list);
   const pincodes = [];
-  for (const entry of list.entries) {
+
+  function planEntry(entry) {
     if (entry.remark !== undefined) {
       outcome.skip(entry, entry.remark);
-      continue;
+      return;
     }
     if (entry.problems.length > 0) {
       outcome.error(entry, entry.problems.join(' '));
-      continue;
+      return;
     }
     const current = pincodeOf(entry.code);
     const pincode = merge(entry, current, deliveryDays);
@@ -52,16 +54,18 @@ export function planPincodes(list, { pincodeOf, deliveryDays }) {
         entry,
         `${entry.code} is a new pincode, so it needs a ${missing.join(' and a ')}.`,
       );
-      continue;
+      return;
     }
     if (!current && !entry.deliveryDays) {
       outcome.warning(`New pincodes with no delivery days get ${deliveryDays}.`);
     }
     const changes = current ? changesBetween(current, pincode, FIELDS) : [];
     const action = outcome.count(current, changes);
-    if (action === 'unchanged') continue;
+    if (action === 'unchanged') return;
     pincodes.push(pincode);
     outcome.show(entry, { action, ...pincode, changes });
   }
-  return { result: outcome.result, pincodes };
+
+  await inSlices(list.entries, (entries) => entries.forEach(planEntry));
+  return { result: outcome.result, records: pincodes };
 }

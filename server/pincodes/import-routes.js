@@ -38,7 +38,7 @@ export async function pincodeImportRoutes(app, { shop }) {
           const pincodeOf = (code) => pincodeCodec.fromRow(byCode.get(code));
           return planPincodes(list, { pincodeOf, deliveryDays: request.query.deliveryDays });
         },
-        save: (tx, { pincodes }) => savePincodes(tx, pincodes),
+        save: savePincodes,
       }),
   );
 }

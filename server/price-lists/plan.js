@@ -1,6 +1,7 @@
 import { skuKey } from '#rules/products.js';
 import { oneLine, quoted } from '../spreadsheets/cells.js';
 import { changesBetween, importResult } from '../spreadsheets/import-result.js';
+import { inSlices } from '../spreadsheets/in-slices.js';
 import { categoryNames } from './categories.js';
 import { PRICE_LIST } from './columns.js';
 import { planProduct } from './plan-product.js';
@@ -45,24 +46,25 @@ function skuChecker(bySku, entries, rowName) {
 
 /**
  * Works out what a list from `readPriceList` does to a brand's `products`, matched by SKU. Gives
- * the `result` for staff, and the whole `products` to save, of which the new ones have no id.
+ * the `result` for staff, and the whole products to save as `records`, of which the new ones have no id.
  */
-export function planPriceList(list, { products, categories, ...choices }) {
+export async function planPriceList(list, { products, categories, ...choices }) {
   const outcome = importResult(list);
   const options = { ...choices, categories: categoryNames(categories) };
   const fields = productFields(options.categories);
   const bySku = new Map(products.map((product) => [keyOf(product.sku), product]));
   const skuProblem = skuChecker(bySku, list.entries, outcome.rowName);
   const changed = [];
+  let sheet;
   let heading;
 
-  for (const [index, entry] of list.entries.entries()) {
+  function planEntry(entry) {
     // A sheet's name heads its rows until a line between them does.
-    if (entry.sheet !== list.entries[index - 1]?.sheet) heading = entry.sheet;
+    if (entry.sheet !== sheet) heading = sheet = entry.sheet;
     if (entry.remark !== undefined) {
       heading = entry.remark;
       outcome.skip(entry, entry.remark);
-      continue;
+      return;
     }
     const problems = [skuProblem(entry), ...entry.problems].filter(Boolean);
     const warnings = [];
@@ -77,16 +79,18 @@ export function planPriceList(list, { products, categories, ...choices }) {
       });
     if (!product) {
       outcome.error(entry, problems.join(' '));
-      continue;
+      return;
     }
 
     const changes = current ? changesBetween(current, product, fields) : [];
     const action = outcome.count(current, changes);
     if (action !== 'unchanged') changed.push(product);
-    else if (warnings.length === 0) continue;
+    else if (warnings.length === 0) return;
     const shown = Object.fromEntries(PREVIEW_FIELDS.map((field) => [field, product[field]]));
     const category = options.categories.nameOf(product.categoryId);
     outcome.show(entry, { action, ...shown, category, changes, warnings }, PRICE_LIST.maxRows);
   }
-  return { result: outcome.result, products: changed };
+
+  await inSlices(list.entries, (entries) => entries.forEach(planEntry));
+  return { result: outcome.result, records: changed };
 }

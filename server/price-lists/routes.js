@@ -55,7 +55,7 @@ function importPriceList(shop, request) {
         categoryId,
       });
     },
-    save: (tx, { products }) =>
+    save: (tx, products) =>
       saveProducts(
         tx,
         products.map((product) => ({ id: product.id ?? newId(), ...product, brandId })),

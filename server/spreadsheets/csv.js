@@ -5,6 +5,7 @@ import { Unreadable } from './unreadable.js';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const LAST_SHEET_ROW = 1_048_576;
+const LAST_SHEET_COLUMN = 16_384;
 
 // A spreadsheet shows a cell that starts with an apostrophe as text. Text that already has
 // apostrophes there gets one more, so that reading takes off exactly what writing put on.
@@ -29,14 +30,19 @@ function records(text, delimiter, most) {
     newline: '\n',
     fastMode: false,
     step({ data, errors }, parser) {
-      row++;
+      if (++row > LAST_SHEET_ROW || data.length > LAST_SHEET_COLUMN) {
+        throw new Unreadable(
+          'This file has more rows or columns than a spreadsheet can hold.',
+          'too_large',
+        );
+      }
       if (data.some((cell) => cell.trim())) {
         rows.push({ row, cells: data.map(unguard), misquoted: errors.length > 0 });
       }
-      if (rows.length >= most || row > LAST_SHEET_ROW) parser.abort();
+      if (rows.length >= most) parser.abort();
     },
   });
-  return { rows, tooLong: row > LAST_SHEET_ROW };
+  return rows;
 }
 
 /**
@@ -54,12 +60,10 @@ export async function readCsv(bytes, { maxRows, headRows, findHeadings }) {
   }
   const text = decoded.replace(/\r\n?/g, '\n');
   const scores = DELIMITERS.map(
-    (delimiter) => findHeadings(records(text, delimiter, headRows).rows)?.count ?? 0,
+    (delimiter) => findHeadings(records(text, delimiter, headRows))?.count ?? 0,
   );
   const delimiter = DELIMITERS[scores.indexOf(Math.max(...scores))];
-  const { rows, tooLong } = records(text, delimiter, maxRows);
-  if (tooLong)
-    throw new Unreadable('This file has more rows than a spreadsheet can hold.', 'too_large');
+  const rows = records(text, delimiter, maxRows);
   const misquoted = rows.find((record) => record.misquoted);
   if (misquoted) {
     throw new Unreadable(

@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { optionalText } from '#rules/inputs.js';
 import { readUpload } from '../files/uploads.js';
 import { queryFlag } from '../http/schemas.js';
+import { inSlices } from './in-slices.js';
 
 export const importQuery = z.object({
   dryRun: queryFlag.default(false).describe('Give the preview and change nothing'),
@@ -46,16 +47,16 @@ export const importResultSchema = (fields) =>
 
 /**
  * Imports the request's file, all or nothing. The worker module `reader` reads it, and
- * `plan(db, list)` gives `{ result, ...changes }` for `save(tx, changes)`. The plan is made inside
+ * `plan(db, list)` gives `{ result, records }` for `save(tx, records)`. The plan is made inside
  * the write, so it cannot undo what was sold or edited since the preview.
  */
 export async function importFile(shop, request, { reader, plan, save }) {
   const list = await readUpload(reader, request, { sheet: request.query.sheet });
   if (request.query.dryRun) return { applied: false, ...(await plan(shop.store.db, list)).result };
   return shop.store.write(async (tx) => {
-    const { result, ...changes } = await plan(tx.db, list);
+    const { result, records } = await plan(tx.db, list);
     const applied = result.errorCount === 0;
-    if (applied) await save(tx, changes);
+    if (applied) await inSlices(records, (slice) => save(tx, slice));
     return { applied, ...result };
   });
 }

@@ -61,6 +61,7 @@ test('a file that cannot be read is refused with its cause', async () => {
     ['SKU,Name\nA,"Pen\nB,Pencil', /Row 2 has a quotation mark/],
     ['SKU,Name\nA,Pen\nSKU,Colour,Name\nB,Red,Pen', /Row 3 starts a table with other columns/],
     [`SKU\n${'A\n'.repeat(6)}`, /more than 5 rows/],
+    [`SKU\nA${','.repeat(20_000)}`, /more rows or columns/],
     [workbook({ List: '<row r="900000"><c r="XFD900000"><v>1</v></c></row>' }), /spans more/],
     [workbook({ List: ' '.repeat(101 * 2 ** 20) }), /unpacks to more than 100 MB/],
   ]) {
