@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { sectionInput } from '#rules/inputs.js';
 import { OFFER_KINDS } from '#rules/offers.js';
+import { cartChoices } from '../cart/schemas.js';
 import { readShopper } from '../cart/shopper.js';
 import {
   idParams,
@@ -50,10 +51,13 @@ export async function offerRoutes(app, { shop }) {
 
   app.get(
     '/offer-sections',
-    route('Live and upcoming sections', { gives: listOf(claimableSchema) }),
-    async ({ session }) => {
+    route('Live and upcoming sections', {
+      querystring: cartChoices.pick({ gstin: true }),
+      gives: listOf(claimableSchema),
+    }),
+    async ({ session, query }) => {
       await shop.store.catchUp();
-      const { buyer } = await readShopper(db, session.userId);
+      const { buyer } = await readShopper(db, session.userId, query);
       return wholeList(await withClaims(db, currentSections(shop, shop.now()), buyer));
     },
   );
