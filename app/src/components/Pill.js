@@ -24,7 +24,7 @@ export function Pill({ label, count, icon, selected, ...props }) {
               variant="small"
               tone={tone}
               style={styles.count}
-            >{`  ${formatCount(count)}`}</Text>
+            >{` (${formatCount(count)})`}</Text>
           )}
         </Text>
       </View>

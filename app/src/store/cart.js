@@ -15,6 +15,10 @@ const EMPTY = {
   version: null,
   addressId: null,
   deliveryState: null,
+  // The GSTIN chosen at checkout, whose earlier claims also count against offer limits.
+  gstin: null,
+  // The server's priced cart, kept only while it differs from the one worked out here.
+  overruled: null,
   // Why the last sync failed, and why an edit was last refused.
   error: null,
   refusal: null,

@@ -31,7 +31,7 @@ export const setQuantities = (changes) => (dispatch, getState) => {
   // The server is told which prices were on screen, in case they have moved by the time it hears.
   const seen = new Map(items.map((item) => [item.productId, item.seen]));
   const lines = edit.lines.map((line) => ({ ...line, seen: seen.get(line.productId) }));
-  dispatch(cartUpdated({ items, products, queue: [...cart.queue, { lines }] }));
+  dispatch(cartUpdated({ overruled: null, items, products, queue: [...cart.queue, { lines }] }));
   return true;
 };
 
@@ -62,4 +62,11 @@ export const dismissRefusal = () => cartUpdated({ refusal: null });
 
 /** Taxes the cart for delivery to `address`, or to the billing address when it is null. */
 export const chooseAddress = (address) =>
-  cartUpdated({ addressId: address?.id ?? null, deliveryState: address?.state ?? null });
+  cartUpdated({
+    addressId: address?.id ?? null,
+    deliveryState: address?.state ?? null,
+    overruled: null,
+  });
+
+/** Prices the cart for an invoice to this GSTIN, from the next `flushCart`. */
+export const chooseInvoiceGstin = (gstin) => cartUpdated({ gstin });

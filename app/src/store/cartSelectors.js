@@ -52,11 +52,13 @@ export const selectCartEntry = (state, productId) => selectCartEntries(state).ge
 export const selectCartQty = (state, productId) => selectCartEntry(state, productId)?.qty ?? 0;
 export const selectCartCount = (state) => state.cart.items.length;
 
-/** The priced cart, in the shape that the server gives and by the same rules. */
-export const selectCart = createSelector(
+const selectOwnPricing = createSelector(
   [selectCartEntries, selectSameState],
   (byProduct, sameState) => totalCart([...byProduct.values()], sameState),
 );
+
+/** The priced cart, in the server's shape and by its rules. Where they differ, the server's. */
+export const selectCart = (state) => state.cart.overruled ?? selectOwnPricing(state);
 
 /** The cart's products. Compare with `shallowEqual` to ignore changes of quantity. */
 export const selectCartProducts = createSelector([selectCartEntries], (byProduct) =>

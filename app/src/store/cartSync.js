@@ -11,11 +11,12 @@ import { showToast } from './toast';
 /** Calls /cart for the chosen address, falling back to the billing one if that has been deleted. */
 async function callCart(dispatch, getState, edit) {
   const addressId = getState().cart.addressId ?? undefined;
-  const call = (address) =>
-    request('/cart', edit ? { method: 'PUT', body: { ...edit, ...address } } : { params: address });
-  const result = await call({ addressId });
+  const gstin = getState().cart.gstin ?? undefined;
+  const call = (choices) =>
+    request('/cart', edit ? { method: 'PUT', body: { ...edit, ...choices } } : { params: choices });
+  const result = await call({ addressId, gstin });
   if (addressId && result.error?.status === 404) {
-    const retried = await call({});
+    const retried = await call({ gstin });
     if (retried.data) dispatch(chooseAddress(null));
     return retried;
   }
@@ -40,6 +41,7 @@ const accept = (answer, sent) => (dispatch, getState) => {
   dispatch(
     cartUpdated({
       loaded: true,
+      overruled: null,
       error: null,
       version: answer.version,
       saved,
@@ -95,7 +97,12 @@ function agrees(state, answer) {
 
 async function readCart(dispatch, getState) {
   const [result] = await Promise.all([callCart(dispatch, getState), dispatch(refreshSections())]);
-  if (result.data) dispatch(accept(result.data, 0));
+  if (result.error) return result;
+  dispatch(accept(result.data, 0));
+  const { cart } = getState();
+  const current = cart.queue.length === 0 && cart.deliveryState === result.data.deliveryState;
+  if (current && !agrees(getState(), result.data))
+    dispatch(cartUpdated({ overruled: result.data }));
   return result;
 }
 

@@ -26,8 +26,8 @@ export function sectionsReducer(state = INITIAL, { type, payload }) {
     : { loaded, items, now: payload.now };
 }
 
-export const refreshSections = singleFlight(async (dispatch) => {
-  const result = await request('/offer-sections');
+export const refreshSections = singleFlight(async (dispatch, getState) => {
+  const result = await request('/offer-sections', { params: { gstin: getState().cart.gstin } });
   if (result.data) dispatch(sectionsReceived(result.data.items));
   return result;
 });

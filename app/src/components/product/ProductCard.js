@@ -7,9 +7,8 @@ import { colors, layout, space } from '../../styles/theme';
 import { shownOffer } from '../../utils/prices';
 import { Picture } from '../Picture';
 import { Tag } from '../Tag';
-import { Text } from '../Text';
 import { Touchable } from '../Touchable';
-import { Byline, OfferTag, Price, StockTag, Terms } from './ProductParts';
+import { Byline, OfferTag, Price, ShortName, StockTag, Terms } from './ProductParts';
 import { QuantityNote } from './QuantityNote';
 import { QuantityStepper } from './QuantityStepper';
 
@@ -20,9 +19,7 @@ const Face = memo(function Face({ product, offers, showSku }) {
     <Touchable role="link" onPress={() => go.to('Product', { productId: product.id })}>
       <Picture url={product.images[0]} style={styles.picture} />
       <Byline product={product} sku={showSku} />
-      <Text variant="label" numberOfLines={2} style={styles.name}>
-        {product.name}
-      </Text>
+      <ShortName product={product} style={styles.name} />
       <View style={styles.price}>
         <Price product={product} offers={offers} />
       </View>

@@ -68,6 +68,16 @@ export function Terms({ product, offers }) {
   );
 }
 
+/** The name without its brand in front, which leaves room for the size and colour at its end. */
+export function ShortName({ product: { name, brandId }, style }) {
+  const prefix = useSelector((state) => `${selectBrand(state, brandId)?.name} `);
+  return (
+    <Text variant="label" numberOfLines={3} style={style}>
+      {name.startsWith(prefix) ? name.slice(prefix.length) : name}
+    </Text>
+  );
+}
+
 /** The brand, or on the brand's own page (`sku`) the maker's code. */
 export function Byline({ product, sku }) {
   const brandName = useSelector((state) => selectBrand(state, product.brandId)?.name);

@@ -5,9 +5,8 @@ import { useGo } from '../../hooks/useGo';
 import { layout, space } from '../../styles/theme';
 import { shownOffer } from '../../utils/prices';
 import { Picture } from '../Picture';
-import { Text } from '../Text';
 import { Touchable } from '../Touchable';
-import { Byline, OfferTag, Price, StockTag, Terms } from './ProductParts';
+import { Byline, OfferTag, Price, ShortName, StockTag, Terms } from './ProductParts';
 import { QuantityNote } from './QuantityNote';
 import { QuantityStepper } from './QuantityStepper';
 
@@ -27,9 +26,7 @@ const Face = memo(function Face({ product, offers, showSku }) {
         />
       </View>
       <View style={layout.fill}>
-        <Text variant="label" numberOfLines={3}>
-          {product.name}
-        </Text>
+        <ShortName product={product} />
         <Byline product={product} sku={showSku} />
         <Terms product={product} offers={offers} />
       </View>

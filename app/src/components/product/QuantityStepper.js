@@ -1,5 +1,5 @@
 import { useContext, useEffect, useRef, useState } from 'react';
-import { StyleSheet, TextInput, View } from 'react-native';
+import { Platform, StyleSheet, TextInput, View } from 'react-native';
 import { snapQty, stepDown, stepUp } from '#rules/quantities.js';
 import { useToast } from '../../hooks/useToast';
 import { haptics } from '../../services/haptics';
@@ -8,6 +8,12 @@ import { parseCount } from '../../utils/text';
 import { Icon } from '../Icon';
 import { Touchable } from '../Touchable';
 import { QuantityOrder } from './QuantityList';
+
+// The web's selectTextOnFocus selects a moment late, which swallows a fast typist's first digit.
+const SELECT_ON_FOCUS =
+  Platform.OS === 'web'
+    ? { onFocus: (event) => event.target.select() }
+    : { selectTextOnFocus: true };
 
 /**
  * Steps in packs, and takes a typed number of units that snaps up when the field is left. With
@@ -81,7 +87,7 @@ export function QuantityStepper({ product, offers, qty, onChange, disabled, eage
         enterKeyHint={order ? 'next' : 'done'}
         maxLength={9}
         maxFontSizeMultiplier={1.3}
-        selectTextOnFocus
+        {...SELECT_ON_FOCUS}
         blurOnSubmit={false}
         onChangeText={type}
         onBlur={commit}
