@@ -1,22 +1,53 @@
 #!/usr/bin/env node
-import { serve } from '../server/commands/serve.js';
+import { parseArgs } from 'node:util';
 import { StartError } from '../server/settings.js';
 
+const USAGE = `Usage:
+  stationery demo              Run the sample shop
+  stationery serve             Run a real shop
+  stationery backup FILE       Copy the shop into a new file, while it runs or not
+  stationery restore FILE      Fill an empty database from a backup
+      --last-invoice NUMBER    The last invoice number issued, if it is newer than the backup
+      --last-order NUMBER      The last order number given, if it is newer than the backup
+  stationery callback-secret   Print the secret that signs a payment gateway's callbacks
+
+Settings come from the environment: see docs/operating.md.`;
+
+const serving = () => import('../server/commands/serve.js');
+const backups = () => import('../server/commands/backup.js');
+const secret = () => import('../server/commands/callback-secret.js');
+const numbers = { type: 'string', multiple: true, default: [] };
+
 const COMMANDS = {
-  demo: () => serve({ demo: true }),
-  serve: () => serve({ demo: false }),
+  demo: { run: async () => (await serving()).serve({ demo: true }) },
+  serve: { run: async () => (await serving()).serve({ demo: false }) },
+  backup: { takesFile: true, run: async (file) => (await backups()).backup(file) },
+  restore: {
+    takesFile: true,
+    options: { 'last-invoice': numbers, 'last-order': numbers },
+    run: async (file, values) =>
+      (await backups()).restore(file, {
+        invoices: values['last-invoice'],
+        orders: values['last-order'],
+      }),
+  },
+  'callback-secret': { run: async () => (await secret()).printCallbackSecret() },
 };
 
-const USAGE = `Usage:
-  stationery demo    Run the sample shop
-  stationery serve   Run a real shop`;
+async function main([name, ...args]) {
+  if ([name, ...args].some((word) => word === '--help' || word === '-h')) return console.log(USAGE);
+  if (!Object.hasOwn(COMMANDS, name)) throw new StartError(USAGE);
+  const { takesFile, options, run } = COMMANDS[name];
+  const { positionals, values } = parseArgs({ args, options, allowPositionals: true });
+  if (positionals.length !== (takesFile ? 1 : 0)) throw new StartError(USAGE);
+  await run(positionals[0], values);
+}
 
 try {
-  const [name] = process.argv.slice(2);
-  if (!Object.hasOwn(COMMANDS, name)) throw new StartError(USAGE);
-  await COMMANDS[name]();
+  await main(process.argv.slice(2));
 } catch (error) {
-  if (!(error instanceof StartError)) throw error;
-  console.error(error.message);
+  if (error instanceof StartError) console.error(error.message);
+  else if (/^ERR_PARSE_ARGS/.test(error.code)) console.error(USAGE);
+  else throw error;
   process.exitCode = 1;
 }

@@ -12,6 +12,7 @@ import { sendError } from './http/errors.js';
 import { publishOpenApi } from './http/openapi.js';
 import { protect } from './http/protection.js';
 import { shopRoutes } from './http/shop-routes.js';
+import { stopGracefully } from './http/stopping.js';
 import { webAppRoutes } from './http/web-app.js';
 import { invoiceReportRoutes } from './invoices/report-routes.js';
 import { invoiceRoutes } from './invoices/routes.js';
@@ -69,6 +70,7 @@ export async function buildApp(shop, { serializerCompiler = () => JSON.stringify
     trustProxy: shop.settings.trustProxy,
     frameworkErrors: sendError,
     requestTimeout: 300_000,
+    return503OnClosing: false,
   });
   app.setValidatorCompiler(validatorCompiler).setSerializerCompiler(serializerCompiler);
   app.setErrorHandler(sendError);
@@ -98,6 +100,7 @@ export async function buildApp(shop, { serializerCompiler = () => JSON.stringify
   });
 
   await protect(app, shop);
+  stopGracefully(app);
   guardRoutes(app, shop);
   await publishOpenApi(app);
   for (const routes of ROUTES) app.register(routes, { shop });

@@ -16,17 +16,32 @@ const SERVER = {
   PORT: number(3000, 0, 65535),
   HOST: z.string().default('127.0.0.1'),
   DATA_DIR: z.string().optional(),
-  DATABASE_URL: matching(
-    /^postgres(ql)?:\/\//,
-    'postgres://user:password@host/database',
+  DATABASE_URL: z
+    .string()
+    .refine(
+      (url) => /^postgres(ql)?:\/\//.test(url) && URL.canParse(url),
+      'must look like postgres://user:password@host/database, with any / ? # in the password percent-encoded',
+    )
+    .optional(),
+  DATABASE_TIMEOUT_SECONDS: number(15, 1, 3600),
+  PUBLIC_URL: webAddress
+    .transform((url) => new URL(url))
+    .refine((url) => url.pathname === '/', 'must have no path, like https://shop.example.com')
+    .transform((url) => url.origin)
+    .optional(),
+  TRUST_PROXY: list(
+    z
+      .union(
+        [z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6(), z.enum(['loopback', 'uniquelocal'])],
+        "must be the proxy's addresses, like loopback or 10.0.0.0/8",
+      )
+      .refine((range) => !range.endsWith('/0'), 'must not trust every address'),
   ).optional(),
-  PUBLIC_URL: webAddress.transform((url) => new URL(url).origin).optional(),
-  TRUST_PROXY: z.string().optional(),
   WEB_DIR: z.string().default(path.join(import.meta.dirname, '../web')),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
   RATE_LIMIT_PER_MINUTE: number(1200, 1),
   MAX_UNPAID_ORDERS: number(3, 1),
-  PAYMENT_CALLBACK_SECRET: z.string().min(1).optional(),
+  PAYMENT_CALLBACK_SECRET: z.string().min(16, 'must have 16 characters or more').optional(),
   GOOGLE_IOS_CLIENT_ID: z.string().optional(),
 };
 
@@ -74,12 +89,21 @@ const given = (env) =>
       .filter(([, value]) => value),
   );
 
-/** Where the data is. That is all a command needs if it does not serve. */
-export function readStorage(env, { demo }) {
-  const { DATA_DIR, DATABASE_URL } = parse(z.object(SERVER), given(env));
-  const folder = DATA_DIR ?? path.join('data', demo ? 'sample' : 'shop');
-  return { url: DATABASE_URL, file: path.resolve(folder, 'shop.sqlite') };
+function dataSettings(values, demo) {
+  const folder = values.DATA_DIR ?? path.join('data', demo ? 'sample' : 'shop');
+  return {
+    storage: {
+      url: values.DATABASE_URL,
+      timeoutMs: values.DATABASE_TIMEOUT_SECONDS * 1000,
+      file: path.resolve(folder, 'shop.sqlite'),
+    },
+    callbackSecret: values.PAYMENT_CALLBACK_SECRET,
+  };
 }
+
+/** All that a command needs if it does not serve. */
+export const readDataSettings = (env, { demo }) =>
+  dataSettings(parse(z.object(SERVER), given(env)), demo);
 
 export function readSettings(env, { demo }) {
   const business = demo ? z.object(BUSINESS).partial() : z.object(BUSINESS);
@@ -88,14 +112,13 @@ export function readSettings(env, { demo }) {
     demo,
     port: values.PORT,
     host: values.HOST,
-    storage: readStorage(env, { demo }),
+    ...dataSettings(values, demo),
     publicUrl: values.PUBLIC_URL,
     trustProxy: values.TRUST_PROXY ?? false,
     webDir: path.resolve(values.WEB_DIR),
     logLevel: values.LOG_LEVEL,
     rateLimitPerMinute: values.RATE_LIMIT_PER_MINUTE,
     maxUnpaidOrders: values.MAX_UNPAID_ORDERS,
-    callbackSecret: values.PAYMENT_CALLBACK_SECRET,
     staffEmails: new Set(values.STAFF_EMAILS),
     google: {
       webClientId: values.GOOGLE_WEB_CLIENT_ID ?? null,

@@ -1,13 +1,12 @@
-import pino from 'pino';
 import { MINUTE } from '#rules/time.js';
 import { cacheSessions, dropExpiredSessions } from './accounts/sessions.js';
 import { openCatalogue } from './catalogue/catalogue.js';
 import { saveCategories } from './catalogue/records.js';
 import { STANDARD_CATEGORIES } from './catalogue/standard-categories.js';
-import { connect } from './db/connect.js';
+import { openDatabase } from './db/connect.js';
 import { establishFacts } from './db/facts.js';
-import { migrate } from './db/migrate.js';
 import { createStore } from './db/store.js';
+import { createLog } from './log.js';
 import { cancelOverdueOrders } from './orders/cancel.js';
 import { saveStandardPincodes } from './pincodes/pincodes.js';
 import { createSearch } from './search/index.js';
@@ -44,13 +43,12 @@ function repeater(log, signal) {
  * the clock, `now`, and `googleKeys`, the key set that signs ID tokens.
  */
 export async function openShop(settings, { now = Date.now, googleKeys } = {}) {
-  const db = await connect(settings.storage);
+  const db = await openDatabase(settings.storage);
   try {
-    await migrate(db);
     const store = await createStore(db);
     const facts = await establishFacts(store, settings, furnish);
     const catalogue = await openCatalogue(store);
-    const log = pino({ level: settings.logLevel });
+    const log = createLog(settings.logLevel);
     const closing = new AbortController();
     const shop = {
       settings,

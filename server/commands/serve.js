@@ -1,16 +1,46 @@
 import { buildApp } from '../app.js';
-import { seedSample } from '../sample/index.js';
-import { readSettings } from '../settings.js';
+import { placeOf } from '../db/connect.js';
+import { readSettings, StartError } from '../settings.js';
 import { openShop } from '../shop.js';
+
+async function listen(app, { port, host }) {
+  await app.ready();
+  try {
+    return await app.listen({ port, host });
+  } catch (error) {
+    throw new StartError(
+      error.code === 'EADDRINUSE'
+        ? `Port ${port} is in use. Stop the program that has it, or set PORT to another.`
+        : `Cannot listen on ${host}, port ${port} (${error.code}). Check HOST and PORT.`,
+    );
+  }
+}
 
 /** Runs the sample shop or a real one until the process is told to stop. */
 export async function serve({ demo }) {
   const settings = readSettings(process.env, { demo });
   const shop = await openShop(settings);
-  if (demo) await seedSample(shop);
-  const app = await buildApp(shop);
-  app.addHook('onClose', shop.close);
-  const address = await app.listen({ port: settings.port, host: settings.host });
+  shop.log.info({ kind: shop.facts.kind, database: placeOf(settings.storage) }, 'shop opened');
+  if (settings.publicUrl && !settings.trustProxy)
+    shop.log.warn(
+      'TRUST_PROXY is not set, so all callers behind a proxy share one sign-in rate limit',
+    );
+
+  let app, address;
+  try {
+    if (demo) await (await import('../sample/index.js')).seedSample(shop);
+    app = await buildApp(shop);
+    address = await listen(app, settings);
+  } catch (error) {
+    await shop.close();
+    throw error;
+  }
+
+  // The handlers stay on, because npm and the terminal each pass on the same interrupt.
+  const told = new Promise((resolve) => process.on('SIGINT', resolve).on('SIGTERM', resolve));
   if (demo) console.log(`\nThe sample shop is open at ${address}/app/\n`);
-  for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => app.close());
+  shop.log.info({ signal: await told }, 'stopping');
+  await app.close();
+  await shop.close();
+  shop.log.info('stopped');
 }

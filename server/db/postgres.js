@@ -1,15 +1,31 @@
 import { Kysely, PostgresDialect } from 'kysely';
 import pg from 'pg';
+import Cursor from 'pg-cursor';
 
 // Every amount is a safe integer, so sums and big integers are read as numbers, as in SQLite.
 const types = new pg.TypeOverrides();
 types.setTypeParser(pg.types.builtins.INT8, Number);
 types.setTypeParser(pg.types.builtins.NUMERIC, Number);
 
-export function connectPostgres(connectionString) {
-  const pool = new pg.Pool({ connectionString, types, connectionTimeoutMillis: 5000 });
+export function connectPostgres({ url, timeoutMs = 0 }) {
+  const pool = new pg.Pool({
+    connectionString: url,
+    types,
+    connectionTimeoutMillis: 5000,
+    // A process that hangs while it writes would otherwise keep every other from writing.
+    idle_in_transaction_session_timeout: timeoutMs,
+  });
+
   // A lost connection fails the query that needed it, and the pool opens another.
   const ignore = () => {};
   pool.on('error', ignore).on('connect', (client) => client.on('error', ignore));
-  return new Kysely({ dialect: new PostgresDialect({ pool }) });
+
+  // A broken network gives no error, only silence. The wait outlasts a hung process's turn to write.
+  const socketOf = (client) => client.connection.stream;
+  pool
+    .on('connect', (client) => socketOf(client).on('timeout', () => socketOf(client).destroy()))
+    .on('acquire', (client) => socketOf(client).setTimeout(2 * timeoutMs))
+    .on('release', (_error, client) => socketOf(client).setTimeout(0));
+
+  return new Kysely({ dialect: new PostgresDialect({ pool, cursor: Cursor }) });
 }

@@ -1,13 +1,20 @@
-import { mkdirSync } from 'node:fs';
+import { existsSync, mkdirSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import Database from 'better-sqlite3';
 import { CompiledQuery, Kysely, SqliteDialect, SqliteDriver } from 'kysely';
 import { LRUCache } from 'lru-cache';
 
-export function connectSqlite(file) {
+/** SQLite would let every user read a file it makes. Its journals take the file's own mode. */
+function createPrivately(file) {
   mkdirSync(path.dirname(file), { recursive: true, mode: 0o700 });
-  const sqlite = new Database(file);
-  sqlite.pragma('journal_mode = WAL');
+  writeFileSync(file, '', { flag: 'a', mode: 0o600 });
+}
+
+/** A `standalone` database is whole in its one file, and can be read from a read-only disk. */
+export function connectSqlite({ file, standalone = false, readonly = false }) {
+  if (file !== ':memory:' && !existsSync(file)) createPrivately(file);
+  const sqlite = new Database(file, { readonly });
+  if (!standalone) sqlite.pragma('journal_mode = WAL');
   sqlite.pragma('synchronous = FULL');
   sqlite.pragma('foreign_keys = ON');
 
@@ -18,8 +25,9 @@ export function connectSqlite(file) {
 
   class Driver extends SqliteDriver {
     // A plain BEGIN fails, instead of waiting, when another connection is writing.
-    async beginTransaction(connection) {
-      await connection.executeQuery(CompiledQuery.raw('begin immediate'));
+    async beginTransaction(connection, { accessMode }) {
+      const begin = accessMode === 'read only' ? 'begin' : 'begin immediate';
+      await connection.executeQuery(CompiledQuery.raw(begin));
     }
 
     // SQLite rolls back by itself when the disk is full; a second rollback would hide that error.

@@ -8,10 +8,12 @@ import { runInWorker } from '../workers.js';
 
 const DRAWING = new URL('invoice-pdf.js', import.meta.url);
 
+export const invoiceCounter = (year) => `invoice number ${year}`;
+
 /** Takes the year's next number and freezes what the invoice says. Gives the number. */
 export async function issueInvoice(tx, { order, seller, now }) {
   const year = financialYear(now);
-  const counter = `invoice number ${year}`;
+  const counter = invoiceCounter(year);
   const invoiceNo = invoiceNumber(year, (await count(tx, { [counter]: 1 }))[counter]);
   const issuedAt = iso(now);
   const document = JSON.stringify(composeInvoice({ order, seller, invoiceNo, issuedAt }));

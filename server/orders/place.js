@@ -15,7 +15,7 @@ import { takeClaims } from '../offers/claims.js';
 import { outstandingOf } from '../payments/credit.js';
 import { refusal, refuseIf } from '../refusal.js';
 import { billingFor } from './billing.js';
-import { allOrders, orderCodec, readOrders, statusCounter } from './records.js';
+import { allOrders, orderCodec, orderCounter, readOrders, statusCounter } from './records.js';
 
 // Orders sort by `serial`, which is the period followed by the number within it.
 const SERIALS_PER_PERIOD = 1e9;
@@ -96,7 +96,7 @@ async function takeStock(tx, lines, market) {
 
 async function nextNumber(tx, now) {
   const period = orderPeriod(now);
-  const counter = `order number ${period}`;
+  const counter = orderCounter(period);
   const { [counter]: serial } = await count(tx, { [counter]: 1, [statusCounter('placed')]: 1 });
   return {
     number: orderNumber(period, serial),

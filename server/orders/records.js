@@ -23,6 +23,8 @@ export const readOrders = async (query) => (await query.execute()).map(orderCode
 /** The counter of orders in a status, kept so that the staff queue never counts rows. */
 export const statusCounter = (status) => `orders ${status}`;
 
+export const orderCounter = (period) => `order number ${period}`;
+
 /** With a buyer's `session`, another buyer's order is not found. */
 export async function readOrder(db, id, session) {
   const [order] = await readOrders(allOrders(db).where('id', '=', id));
