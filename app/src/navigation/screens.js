@@ -14,6 +14,13 @@ export const BusinessProfileScreen = lazyScreen(
 export const TABS = [
   { name: 'Home', path: '', icon: 'home', component: HomeScreen },
   { name: 'Cart', path: 'cart', icon: 'cart', component: CartScreen },
+  {
+    name: 'Staff',
+    path: 'staff',
+    icon: 'briefcase',
+    staff: true,
+    component: lazyScreen(() => import('../screens/staff/StaffScreen')),
+  },
 ];
 
 /** Screens above the tabs. `staff: true` here or on a tab keeps it from buyers. */

@@ -1,0 +1,17 @@
+import { Screen } from '../../components/Screen';
+import { TopTabs } from '../../components/TopTabs';
+import OrderQueue from './orders/OrderQueue';
+
+/** In the order shown. A `Panel` fills the space under the tabs, and has no Screen of its own. */
+const PANELS = [{ key: 'orders', label: 'Orders', Panel: OrderQueue }];
+
+/** The chosen tab is in the link, as in `staff?tab=offers`, so that a reload keeps it. */
+export default function StaffScreen({ navigation, route }) {
+  const { key, Panel } = PANELS.find((panel) => panel.key === route.params?.tab) ?? PANELS[0];
+  return (
+    <Screen title="Manage the shop">
+      <TopTabs tabs={PANELS} selectedKey={key} onSelect={(tab) => navigation.setParams({ tab })} />
+      <Panel />
+    </Screen>
+  );
+}

@@ -1,0 +1,34 @@
+import { pagedQuery, serverApi } from './serverApi';
+
+// A refused move can change the order too, as when a GST rate has moved, so both outcomes refetch.
+const orderAction = (build, action) =>
+  build.mutation({
+    query: ({ id, ...body }) => ({ url: `/staff/orders/${id}/${action}`, method: 'POST', body }),
+    invalidatesTags: ['Order', 'Buyer'],
+  });
+
+export const {
+  useOrderQueueInfiniteQuery,
+  useAdvanceOrderMutation,
+  useCancelAsStaffMutation,
+  useRecordPaymentMutation,
+  useRefundsInfiniteQuery,
+  useRecordPayoutMutation,
+  useInvoiceReportQuery,
+} = serverApi.injectEndpoints({
+  endpoints: (build) => ({
+    orderQueue: pagedQuery(build, '/staff/orders', ['Order']),
+    advanceOrder: orderAction(build, 'advance'),
+    cancelAsStaff: orderAction(build, 'cancel'),
+    recordPayment: orderAction(build, 'payments'),
+    refunds: pagedQuery(build, '/staff/refunds', ['Order']),
+    recordPayout: build.mutation({
+      query: ({ id, ...body }) => ({ url: `/staff/refunds/${id}/payout`, method: 'POST', body }),
+      invalidatesTags: ['Order'],
+    }),
+    invoiceReport: build.query({
+      query: (month) => ({ url: '/staff/invoice-report', params: { month } }),
+      providesTags: ['Order'],
+    }),
+  }),
+});
