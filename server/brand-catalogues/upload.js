@@ -1,4 +1,4 @@
-import { saveFile } from '../files/files.js';
+import { saveLargeFile } from '../files/files.js';
 import { readUpload } from '../files/uploads.js';
 import { addCatalogues, savePageTexts } from './records.js';
 
@@ -7,12 +7,12 @@ const READING = new URL('read-upload.js', import.meta.url);
 /** Reads the request's PDF, then stores it with its text, all or nothing. Gives the catalogue's id. */
 export async function uploadCatalogue(shop, brandId, request) {
   const texts = await readUpload(READING, request);
-  return shop.store.write(async (tx) => {
+  return saveLargeFile(shop.store, request.body, async (tx, fileId) => {
     const catalogue = {
       ...request.query,
       brandId,
       source: texts.some(Boolean) ? 'file' : 'scan',
-      fileId: await saveFile(tx, request.body),
+      fileId,
       pageCount: texts.length,
       sizeBytes: request.body.length,
     };

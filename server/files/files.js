@@ -4,14 +4,37 @@ import { newId } from '../db/rows.js';
 
 const CHUNK_BYTES = 1024 * 1024;
 
+function* rowsOf(fileId, bytes) {
+  for (let position = 0; position * CHUNK_BYTES < bytes.length; position++) {
+    const chunk = bytes.subarray(position * CHUNK_BYTES, (position + 1) * CHUNK_BYTES);
+    yield { fileId, position, bytes: Buffer.from(chunk) };
+  }
+}
+
+const saveChunk = (tx, row) => tx.db.insertInto('fileChunks').values(row).execute();
+
 /** Stores `bytes` and gives the file's id. */
 export async function saveFile(tx, bytes) {
   const fileId = newId();
-  for (let position = 0; position * CHUNK_BYTES < bytes.length; position++) {
-    const chunk = Buffer.from(bytes.subarray(position * CHUNK_BYTES, (position + 1) * CHUNK_BYTES));
-    await tx.db.insertInto('fileChunks').values({ fileId, position, bytes: chunk }).execute();
-  }
+  for (const row of rowsOf(fileId, bytes)) await saveChunk(tx, row);
   return fileId;
+}
+
+/**
+ * Stores `bytes` a chunk to a write, so that no order waits behind the whole file, then gives the
+ * result of `keep(tx, fileId)`, the write that refers to it. If any step fails, the chunks are removed.
+ */
+export async function saveLargeFile(store, bytes, keep) {
+  const fileId = newId();
+  try {
+    for (const row of rowsOf(fileId, bytes)) await store.write((tx) => saveChunk(tx, row));
+    return await store.write((tx) => keep(tx, fileId));
+  } catch (error) {
+    await store.write((tx) =>
+      tx.db.deleteFrom('fileChunks').where('fileId', '=', fileId).execute(),
+    );
+    throw error;
+  }
 }
 
 async function* chunksOf(db, fileId) {

@@ -38,7 +38,7 @@ const small = (text) => ({ text, size: 8, color: COLORS.muted });
 function terms(product, ink) {
   return [
     { text: formatRupees(product.unitPricePaise), size: 17, bold: true, color: ink.dark },
-    small(`each, plus ${product.gstRatePct}% GST`),
+    small(product.gstRatePct ? `each, plus ${product.gstRatePct}% GST` : 'each, no GST'),
     { text: `MRP ${formatRupees(product.mrpPaise)}`, bold: true },
     `Pack of ${formatUnits(product, product.packSize)}`,
     `Minimum ${formatUnits(product, minimumQty(product))}`,

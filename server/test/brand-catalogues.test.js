@@ -171,6 +171,20 @@ test('a file just under 50 MB comes back whole, and one over is refused', async 
   assert.match(assertRefused(over, 413, 'too_large').message, /50 MB/);
 });
 
+test('an upload that fails to be saved leaves no part of its file', async (t) => {
+  const { db } = shop.store;
+  const brand = await addBrand();
+  const chunks = () => db.selectFrom('fileChunks').select('fileId').execute();
+  const before = await chunks();
+  await db.schema.alterTable('catalogueTexts').renameTo('away').execute();
+  t.after(() => db.schema.alterTable('away').renameTo('catalogueTexts').execute());
+  const { level } = shop.log;
+  shop.log.level = 'silent';
+  t.after(() => (shop.log.level = level));
+  assertRefused(await brand.send(await pdfOf(['A-1'])), 500, 'internal_error');
+  assert.deepEqual([await brand.seen(), await chunks()], [[], before]);
+});
+
 test('a link is passed on and never opened', async (t) => {
   let visits = 0;
   const maker = createServer((_request, response) => response.end(String(++visits)));
