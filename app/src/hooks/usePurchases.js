@@ -1,0 +1,27 @@
+import { useEffect } from 'react';
+import { useDispatch, useSelector } from 'react-redux';
+import {
+  keepPreference,
+  selectOwnBrandIds,
+  selectPurchasesByProduct,
+  usePurchasesQuery,
+} from '../store/purchases';
+import { useOnReturn } from './useOnReturn';
+
+// The answer is read from the device's copy, so the call's progress redraws nothing.
+const QUIETLY = { selectFromResult: () => ({}) };
+
+/**
+ * A Map from product id to `{ qty, orderId, orderedAt, times }`, the latest purchase first. It works
+ * offline and is read again after an order. Call it once in a screen; rows use the store's selectors.
+ */
+export function usePurchases() {
+  const dispatch = useDispatch();
+  const { refetch } = usePurchasesQuery(undefined, QUIETLY);
+  useOnReturn(refetch);
+  const ownBrandIds = useSelector(selectOwnBrandIds);
+  useEffect(() => {
+    dispatch(keepPreference('ownBrandIds', ownBrandIds));
+  }, [dispatch, ownBrandIds]);
+  return useSelector(selectPurchasesByProduct);
+}

@@ -1,0 +1,56 @@
+// What this buyer has bought and pinned. Both are kept with the account's preferences, so they
+// are there at launch and offline.
+import { createSelector } from '@reduxjs/toolkit';
+import { sameData } from '../utils/sameData';
+import { selectBrandsById, selectProductsById } from './catalogue';
+import { preferencesSet } from './preferences';
+import { serverApi } from './serverApi';
+
+const NONE = [];
+
+/** `[{ productId, qty, orderId, orderedAt, times }]`, most recently bought first. */
+export const selectPurchases = (state) => state.preferences.purchases ?? NONE;
+export const selectPinnedBrandIds = (state) => state.preferences.pinnedBrandIds ?? NONE;
+
+export const selectPurchasesByProduct = createSelector(
+  [selectPurchases],
+  (purchases) => new Map(purchases.map((purchase) => [purchase.productId, purchase])),
+);
+
+/** Brands on sale that the buyer pinned, then those ordered from, the latest first. */
+export const selectOwnBrandIds = createSelector(
+  [selectPinnedBrandIds, selectPurchases, selectProductsById, selectBrandsById],
+  (pinned, purchases, products, brands) => {
+    const ordered = purchases.map(({ productId }) => products.get(productId)?.brandId);
+    return [...new Set([...pinned, ...ordered])].filter((id) => brands.get(id)?.active);
+  },
+  { memoizeOptions: { resultEqualityCheck: sameData } },
+);
+
+/** Sets a preference unless it already has this value, which would redraw and rewrite for nothing. */
+export const keepPreference = (name, value) => (dispatch, getState) => {
+  if (!sameData(getState().preferences[name] ?? NONE, value))
+    dispatch(preferencesSet({ [name]: value }));
+};
+
+export const togglePin = (brandId) => (dispatch, getState) => {
+  const pinned = selectPinnedBrandIds(getState());
+  const others = pinned.filter((id) => id !== brandId);
+  const pinnedBrandIds = pinned.includes(brandId) ? others : [brandId, ...others];
+  dispatch(preferencesSet({ pinnedBrandIds }));
+};
+
+export const { usePurchasesQuery } = serverApi.injectEndpoints({
+  endpoints: (build) => ({
+    purchases: build.query({
+      query: () => '/purchases',
+      providesTags: ['Order'],
+      onQueryStarted: (_, { dispatch, queryFulfilled }) =>
+        queryFulfilled.then(
+          ({ data }) => dispatch(keepPreference('purchases', data.items)),
+          // The copy on the device stands until the next try.
+          () => {},
+        ),
+    }),
+  }),
+});
