@@ -18,7 +18,7 @@ import { Tag } from '../Tag';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 
-function PriceLine({ line, slab }) {
+export function PriceLine({ line, slab }) {
   return (
     <View style={layout.row}>
       <View style={[layout.wrap, layout.fill, styles.priceWords]}>
