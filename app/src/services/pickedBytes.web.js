@@ -1,0 +1,1 @@
+export const pickedBytes = (asset) => asset.file.arrayBuffer();
