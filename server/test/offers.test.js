@@ -73,6 +73,17 @@ test('one buyer cannot pass their limit from two devices, two accounts or anothe
     assert.deepEqual(pricesOf(await buyer.fill(claim(pen, 20)), pen), [[20, 1000]]);
 });
 
+test("correcting an order's GSTIN cannot pass that GSTIN's limit", async () => {
+  const pen = await addPen();
+  await addSection([pen], { maxPacksPerBuyer: 1 });
+  const buyers = await times(2, () => addBuyer({ gstin: null }));
+  const orders = await Promise.all(buyers.map((buyer) => buyer.order(claim(pen))));
+  const correct = (who) =>
+    buyers[who].send('PUT', `/orders/${orders[who].id}/gstin`, { gstin: '29CCCCC3333C1Z5' });
+  assert.equal((await correct(0)).status, 200);
+  assert.match(assertRefused(await correct(1), 422, 'invalid_input').message, /had its limit/);
+});
+
 test('cancelling, by buyer, staff or time-out, gives the packs back once', async () => {
   const [buyer, pen] = await Promise.all([addBuyer(), addPen()]);
   const section = await addSection([pen], {
