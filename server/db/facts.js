@@ -20,14 +20,17 @@ export const saveFacts = (tx, facts) =>
 /** The shop's `id`, `kind` and secrets. On the first start they are made, and `furnish(tx)` runs. */
 export async function establishFacts(store, { demo }, furnish) {
   const kind = demo ? 'sample' : 'real';
-  const facts = await store.write(async (tx) => {
+  async function establish(tx) {
     const kept = await readFacts(tx.db);
     if (kept.id) return kept;
     const made = { id: newId(), kind, linkSecret: secret(), callbackSecret: secret() };
     await saveFacts(tx, made);
     await furnish(tx);
     return made;
-  });
+  }
+  // A later start writes nothing, so a shop whose disk is full can still open to be read.
+  const found = await readFacts(store.db);
+  const facts = found.id ? found : await store.write(establish);
   if (facts.kind !== kind) {
     throw new StartError(
       `This database belongs to a ${facts.kind} shop, so a ${kind} shop will not open it. Set another DATA_DIR or DATABASE_URL.`,

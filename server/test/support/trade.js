@@ -2,6 +2,7 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { quantitiesOf } from '#rules/orders.js';
+import { times } from './fixture.js';
 import { inDatabase } from './processes.js';
 
 const OPENING_STOCK = 1_000_000;
@@ -13,9 +14,8 @@ const STEPS = ['confirmed', 'packed', 'shipped'];
  * `send(client, method, path, body, headers)` makes the calls; `trade` goes on while `more()`.
  */
 export async function openTrade({ staff, addBuyer, addProduct }, buyerCount) {
-  const many = (length, make) => Promise.all(Array.from({ length }, make));
-  const products = await many(3, () => addProduct({ stock: OPENING_STOCK }));
-  const buyers = await many(buyerCount, () => addBuyer({ creditLimitPaise: 1e13 }));
+  const products = await times(3, () => addProduct({ stock: OPENING_STOCK }));
+  const buyers = await times(buyerCount, () => addBuyer({ creditLimitPaise: 1e13 }));
   const acknowledged = new Map();
 
   async function orderOnce(send, buyer, round) {

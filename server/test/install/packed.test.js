@@ -1,0 +1,59 @@
+import assert from 'node:assert/strict';
+import { execFileSync } from 'node:child_process';
+import fs from 'node:fs';
+import path from 'node:path';
+import { after, test } from 'node:test';
+import { fileURLToPath } from 'node:url';
+import { actorsFor } from '../support/actors.js';
+import { cleanUp, run, scratchFolder, startServer } from '../support/processes.js';
+
+const ROOT = fileURLToPath(new URL('../../..', import.meta.url));
+
+after(cleanUp);
+
+function npm(...args) {
+  const options = { cwd: ROOT, encoding: 'utf8', env: { JOBS: 'max', ...process.env } };
+  return execFileSync('npm', args, { ...options, stdio: ['ignore', 'pipe', 'inherit'] }).trim();
+}
+
+/** INSTALL_FROM may name a git URL to install instead of the packed checkout. */
+function packageToInstall(folder) {
+  const packed = () => npm('pack', '--loglevel=warn', '--pack-destination', folder);
+  return process.env.INSTALL_FROM ?? path.join(folder, packed().split('\n').at(-1));
+}
+
+const filesIn = (folder) => fs.readdirSync(folder, { recursive: true });
+
+test('installed outside the checkout, `stationery demo` serves the whole shop', async () => {
+  const prefix = scratchFolder();
+  npm('install', '--global', '--engine-strict', '--prefix', prefix, packageToInstall(prefix));
+  const installed = path.join(prefix, 'lib/node_modules/wholesale-stationery');
+  assert.ok(!filesIn(path.join(installed, 'server')).includes('test'));
+
+  const options = { command: [path.join(prefix, 'bin/stationery')], cwd: scratchFolder() };
+  const { url } = await startServer('demo', {}, options);
+  const { anyone, addBuyer, addProduct, advance } = await actorsFor(url);
+
+  const page = String(await anyone.get('/'));
+  const [, script] = /<script src="([^"]+)"/.exec(page);
+  const bundle = String(await anyone.get(script));
+  const assets = [...bundle.matchAll(/"(\/app\/[^"]+\.(?:ttf|png|js))"/g)].map(([, file]) => file);
+  assert.ok(assets.some((file) => file.endsWith('.ttf')));
+  for (const file of assets) await anyone.get(file);
+
+  const buyer = await addBuyer();
+  const [found] = (await buyer.get('/products?q=blue pen for exams')).items;
+  assert.match(found.name, /pen/i);
+  assert.match(String(await anyone.get(found.images[0])), /<svg/);
+
+  const { catalogues, priceList } = await buyer.get(`/brands/${found.brandId}`);
+  const order = await advance(
+    await buyer.order([[await addProduct({ name: 'कलम' }), 20]]),
+    'shipped',
+  );
+  for (const { pdfUrl } of [catalogues[0], priceList, await buyer.get(`/invoices/${order.id}`)])
+    assert.match(String((await anyone.get(pdfUrl)).subarray(0, 5)), /^%PDF-/);
+
+  const backup = await run(['backup', 'shop.backup'], { DATA_DIR: 'data/sample' }, options);
+  assert.equal(backup.status, 0, backup.output);
+});
