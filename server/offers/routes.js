@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { sectionInput } from '#rules/inputs.js';
-import { OFFER_KINDS } from '#rules/offers.js';
+import { OFFER_KINDS, sectionPhase } from '#rules/offers.js';
 import { cartChoices } from '../cart/schemas.js';
 import { readShopper } from '../cart/shopper.js';
 import {
@@ -65,15 +65,15 @@ export async function offerRoutes(app, { shop }) {
   app.get(
     '/staff/offer-sections',
     route('All sections, the last to end first', {
-      querystring: pageQuery,
+      querystring: pageQuery.extend({ phase: z.enum(['upcoming', 'live', 'ended']).optional() }),
       gives: listOf(sectionSchema),
     }),
     async ({ query }) => {
       await shop.store.catchUp();
       return pageOfArray(
-        [...shop.catalogue.sections.values()].sort(
-          (a, b) => Date.parse(b.endsAt) - Date.parse(a.endsAt),
-        ),
+        [...shop.catalogue.sections.values()]
+          .filter((section) => !query.phase || sectionPhase(section, shop.now()) === query.phase)
+          .sort((a, b) => Date.parse(b.endsAt) - Date.parse(a.endsAt)),
         query,
       );
     },
