@@ -34,7 +34,7 @@ test(`killed ${KILLS} times while ordering and shipping, the shop loses nothing`
     for (; kills < KILLS; kills++) {
       const before = books.acknowledged.size;
       await eventually(() => books.acknowledged.size > before);
-      await sleep((kills * 37) % 150);
+      await sleep((kills * 37) % 400);
       ready = server.stop('SIGKILL').then(() => startServer('demo', env));
       server = await ready;
     }
