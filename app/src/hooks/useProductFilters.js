@@ -11,8 +11,9 @@ const NO_FLAGS = {};
 /**
  * Search, filters and sorting over `products`, for `ProductFilters` to control. `extraFlags` adds
  * filters as `{ name: { label, test(product) } }`, and must be the same object between renders.
+ * `comparedPriceOf(product)` replaces the shown price in the price bands and the sort by price.
  */
-export function useProductFilters(products, extraFlags = NO_FLAGS) {
+export function useProductFilters(products, extraFlags = NO_FLAGS, comparedPriceOf) {
   const priceOf = useSelector(selectPriceOf);
   const offersOf = useSelector(selectOffersOf);
   const [query, setQuery] = useState('');
@@ -24,11 +25,12 @@ export function useProductFilters(products, extraFlags = NO_FLAGS) {
     const flags = { onOffer: (product) => Boolean(shownOffer(product, offersOf(product.id))) };
     for (const [name, { test }] of Object.entries(extraFlags)) flags[name] = test;
     const found = filterProducts(matchProducts(products, settledQuery), filters, {
-      priceOf,
+      priceOf: comparedPriceOf ?? priceOf,
       flags,
     });
-    return { ...found, items: sortProducts(found.items, sort, priceOf) };
-  }, [products, settledQuery, filters, sort, priceOf, offersOf, extraFlags]);
+    const sortPriceOf = (sort?.endsWith('price') && comparedPriceOf) || priceOf;
+    return { ...found, items: sortProducts(found.items, sort, sortPriceOf) };
+  }, [products, settledQuery, filters, sort, priceOf, offersOf, extraFlags, comparedPriceOf]);
 
   const flagLabels = { ...FLAG_LABELS };
   for (const [name, { label }] of Object.entries(extraFlags)) flagLabels[name] = label;

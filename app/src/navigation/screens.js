@@ -2,8 +2,11 @@
 // so that they open at once and offline; the rest go through `lazyScreen`.
 import CartScreen from '../screens/cart/CartScreen';
 import HomeScreen from '../screens/home/HomeScreen';
+import OneRupeeScreen from '../screens/offers/OneRupeeScreen';
+import TopUpScreen from '../screens/offers/TopUpScreen';
 import ProductDetailScreen from '../screens/products/ProductDetailScreen';
 import ProductListScreen from '../screens/products/ProductListScreen';
+import SearchScreen from '../screens/search/SearchScreen';
 import { lazyScreen } from './lazyScreen';
 
 export const BusinessProfileScreen = lazyScreen(
@@ -27,6 +30,9 @@ export const TABS = [
 export const STACK = [
   { name: 'ProductList', path: 'products', component: ProductListScreen },
   { name: 'Product', path: 'products/:productId', component: ProductDetailScreen },
+  { name: 'Search', path: 'search', component: SearchScreen },
+  { name: 'OneRupee', path: 'one-rupee', component: OneRupeeScreen },
+  { name: 'TopUp', path: 'one-rupee/top-up', component: TopUpScreen },
   { name: 'CartPage', path: 'cart/review', component: CartScreen },
   { name: 'BusinessProfile', path: 'account/profile', component: BusinessProfileScreen },
 ];

@@ -4,6 +4,7 @@ import { useDispatch, useSelector } from 'react-redux';
 import { Button } from '../../components/Button';
 import { CartList, SyncNotices } from '../../components/cart/CartList';
 import { Dialog } from '../../components/Dialog';
+import { OneRupeeStrip } from '../../components/offer/OneRupeeStrip';
 import { Screen } from '../../components/Screen';
 import { EmptyState, ErrorState, Skeleton } from '../../components/States';
 import { useGo } from '../../hooks/useGo';
@@ -55,7 +56,13 @@ function Cart() {
         )
       }
     >
-      {count > 0 ? <CartList /> : <NothingInCart />}
+      {count > 0 ? (
+        <CartList>
+          <OneRupeeStrip />
+        </CartList>
+      ) : (
+        <NothingInCart />
+      )}
       {asking && (
         <Dialog
           title="Empty your cart?"

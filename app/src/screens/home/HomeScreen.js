@@ -1,24 +1,135 @@
-import { StyleSheet } from 'react-native';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useDeferredValue, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
+import { OFFER_KINDS } from '#rules/offers.js';
+import { MINUTE } from '#rules/time.js';
+import { BrandTiles } from '../../components/brand/BrandTiles';
 import { BrowseScreen } from '../../components/BrowseScreen';
+import { Button } from '../../components/Button';
+import { Icon } from '../../components/Icon';
+import { UpcomingSection } from '../../components/offer/UpcomingSection';
 import { Page } from '../../components/Screen';
-import { Heading } from '../../components/Text';
+import { Heading, Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import { useFreshOffers } from '../../hooks/useFreshOffers';
+import { useGo } from '../../hooks/useGo';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
+import { selectLiveOneRupee, selectUpcomingOneRupee } from '../../store/claims';
+import { selectLiveSections } from '../../store/sections';
 import { selectShop } from '../../store/session';
-import { size } from '../../styles/theme';
+import { colors, layout, radius, size, space } from '../../styles/theme';
 import { CategoryTiles } from './CategoryTiles';
+import { DeliveryBadge } from './DeliveryBadge';
+import { OfferShelf } from './OfferShelf';
+
+// The carousel's code is large, so it is fetched only after Home has been in view this long.
+const CAROUSELS_AFTER_MS = 600;
+
+const byKind = (a, b) => OFFER_KINDS.indexOf(a.kind) - OFFER_KINDS.indexOf(b.kind);
+
+function useCarouselsDue() {
+  const [due, setDue] = useState(false);
+  useFocusEffect(
+    useCallback(() => {
+      const timer = setTimeout(() => setDue(true), CAROUSELS_AFTER_MS);
+      return () => clearTimeout(timer);
+    }, []),
+  );
+  return due;
+}
+
+function SearchBar() {
+  const go = useGo();
+  return (
+    <View style={[layout.bar, styles.top]}>
+      <Touchable
+        label="Search products"
+        onPress={() => go.to('Search')}
+        style={[layout.row, styles.search]}
+      >
+        <Icon name="search" size={18} tone="muted" />
+        <Text tone="muted">Search products</Text>
+      </Touchable>
+      <DeliveryBadge />
+    </View>
+  );
+}
+
+/** Stands in for the one-rupee carousel while no such section is live. */
+function NextOneRupee() {
+  const go = useGo();
+  const next = useSelector((state) =>
+    selectLiveOneRupee(state).length === 0 ? selectUpcomingOneRupee(state)[0] : undefined,
+  );
+  if (!next) return null;
+  return (
+    <UpcomingSection section={next} onPress={() => go.to('OneRupee', { sectionId: next.id })} />
+  );
+}
+
+function Ranges() {
+  const go = useGo();
+  return (
+    <>
+      <Heading style={styles.heading}>Shop by category</Heading>
+      <CategoryTiles />
+      <View style={layout.spread}>
+        <Heading>Shop by brand</Heading>
+        <Button title="All brands" kind="plain" compact onPress={() => go.tab('Brands')} />
+      </View>
+      <BrandTiles />
+    </>
+  );
+}
+
+function Shelves() {
+  const pull = usePullToRefresh();
+  const sections = [...useSelector(selectLiveSections)].sort(byKind);
+  const swipeable = useCarouselsDue();
+  // The first shelf is drawn by itself, so that its products do not wait for the rest of the page.
+  const whole = useDeferredValue(true, false);
+  return (
+    <Page pull={pull} style={styles.page}>
+      <NextOneRupee />
+      {sections.slice(0, whole ? sections.length : 1).map((section) => (
+        <OfferShelf key={section.id} section={section} swipeable={swipeable} />
+      ))}
+      {whole && <Ranges />}
+    </Page>
+  );
+}
 
 export default function HomeScreen() {
   const shop = useSelector(selectShop);
-  const pull = usePullToRefresh();
+  useFreshOffers(MINUTE);
   return (
     <BrowseScreen title={shop.name}>
-      <Page pull={pull} style={styles.page}>
-        <Heading>Shop by category</Heading>
-        <CategoryTiles />
-      </Page>
+      <SearchBar />
+      <Shelves />
     </BrowseScreen>
   );
 }
 
-const styles = StyleSheet.create({ page: { maxWidth: '100%', paddingBottom: size.cartBarRoom } });
+const styles = StyleSheet.create({
+  top: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm,
+  },
+  search: {
+    flexGrow: 1,
+    flexBasis: 290,
+    minHeight: size.target,
+    paddingHorizontal: space.lg,
+    borderRadius: radius.round,
+    borderWidth: 1,
+    borderColor: colors.hairline,
+    backgroundColor: colors.page,
+  },
+  page: { maxWidth: '100%', padding: space.md, paddingBottom: size.cartBarRoom },
+  heading: { marginTop: space.sm },
+});

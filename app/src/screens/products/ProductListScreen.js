@@ -1,7 +1,9 @@
 import { useMemo, useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 import { categoryFamily } from '#rules/browse.js';
 import { BrowseScreen } from '../../components/BrowseScreen';
+import { Countdown } from '../../components/offer/Countdown';
 import { PillStrip } from '../../components/PillStrip';
 import { MissingBrandsNotice } from '../../components/product/MissingBrandsNotice';
 import { NoProducts, ProductFilters, ViewToggle } from '../../components/product/ProductFilters';
@@ -9,6 +11,7 @@ import { ProductGrid } from '../../components/product/ProductGrid';
 import { useProductFilters } from '../../hooks/useProductFilters';
 import { selectBrand, selectCategories, selectProducts } from '../../store/catalogue';
 import { selectLiveSections } from '../../store/sections';
+import { layout, space } from '../../styles/theme';
 import { countOf } from '../../utils/text';
 
 const ALL = { key: 'all', label: 'All' };
@@ -39,13 +42,14 @@ function useRange({ categoryId, brandId, sectionId, eco }) {
   return {
     products,
     categories,
+    section,
     title: offerTitle ?? brand?.name ?? category?.name ?? (eco ? 'Eco range' : 'All products'),
   };
 }
 
 /** Params, all optional: `categoryId`, `brandId`, `sectionId`, `eco`. */
 export default function ProductListScreen({ route: { params = {} }, navigation }) {
-  const { products, categories, title } = useRange(params);
+  const { products, categories, section, title } = useRange(params);
   const [chosenKey, setChosenKey] = useState(ALL.key);
   const parts = useMemo(
     () =>
@@ -81,6 +85,7 @@ export default function ProductListScreen({ route: { params = {} }, navigation }
         search={{ label: 'Search this list', value: browse.query, onChange: browse.setQuery }}
         right={<ProductFilters browse={browse} />}
       />
+      {section && <Countdown section={section} style={[layout.bar, styles.countdown]} />}
       <MissingBrandsNotice brandId={params.brandId} />
       {browse.items.length > 0 ? (
         <ProductGrid items={browse.items} resetKey={chosenKey + browse.choiceKey} />
@@ -90,3 +95,7 @@ export default function ProductListScreen({ route: { params = {} }, navigation }
     </BrowseScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  countdown: { paddingHorizontal: space.lg, paddingVertical: space.sm },
+});

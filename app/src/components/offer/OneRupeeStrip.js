@@ -1,0 +1,102 @@
+import { memo } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { shallowEqual, useDispatch, useSelector } from 'react-redux';
+import { packSavingPaise } from '#rules/claims.js';
+import { formatRupeesShort } from '#rules/money.js';
+import { useGo } from '../../hooks/useGo';
+import { haptics } from '../../services/haptics';
+import { setQuantity } from '../../store/cartActions';
+import { selectOneRupeeSaving, selectUnclaimed } from '../../store/claims';
+import { layout, radius, space, tones } from '../../styles/theme';
+import { Button } from '../Button';
+import { Picture } from '../Picture';
+import { Heading, Text } from '../Text';
+import { packDeal, SECURED_WHEN_ORDERED } from './claimWords';
+
+const SHOWN = 6;
+
+const Unclaimed = memo(function Unclaimed({ product }) {
+  const dispatch = useDispatch();
+  const claim = () => dispatch(setQuantity(product, product.packSize)) && haptics.success();
+  return (
+    <View style={[layout.card, styles.item]}>
+      <View style={layout.row}>
+        <Picture url={product.images[0]} size={44} />
+        <View style={layout.fill}>
+          <Text variant="label" numberOfLines={2}>
+            {product.name}
+          </Text>
+          <Text variant="caption" tone="muted">
+            {packDeal(product)}
+          </Text>
+        </View>
+      </View>
+      <View style={layout.spread}>
+        <Text variant="label" tone="success" style={layout.fill}>
+          Save {formatRupeesShort(packSavingPaise(product))}
+        </Text>
+        <Button
+          title="Claim"
+          label={`Claim ${product.name}`}
+          kind="rupee"
+          compact
+          onPress={claim}
+        />
+      </View>
+    </View>
+  );
+});
+
+/** For the cart: what its ₹1 packs save, and a few that are still unclaimed. */
+export function OneRupeeStrip() {
+  const go = useGo();
+  const savedPaise = useSelector(selectOneRupeeSaving);
+  const unclaimed = useSelector((state) => selectUnclaimed(state).slice(0, SHOWN), shallowEqual);
+  if (savedPaise === 0 && unclaimed.length === 0) return null;
+  return (
+    <View testID="one-rupee-strip" style={styles.strip}>
+      <View style={[layout.spread, styles.inset]}>
+        <View style={layout.fill}>
+          <Heading tone="rupee">
+            {savedPaise > 0
+              ? `₹1 packs save you ${formatRupeesShort(savedPaise)}`
+              : 'Add a pack at ₹1 a piece'}
+          </Heading>
+          <Text variant="caption" tone="neutral">
+            {SECURED_WHEN_ORDERED}
+          </Text>
+        </View>
+        <Button
+          title="See all"
+          label="See all ₹1 packs"
+          kind="light"
+          compact
+          onPress={() => go.to('OneRupee')}
+        />
+      </View>
+      {unclaimed.length > 0 && (
+        <ScrollView
+          horizontal
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[styles.items, styles.inset]}
+        >
+          {unclaimed.map((product) => (
+            <Unclaimed key={product.id} product={product} />
+          ))}
+        </ScrollView>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  strip: {
+    gap: space.sm,
+    paddingVertical: space.md,
+    borderRadius: radius.md,
+    backgroundColor: tones.rupee.tint,
+  },
+  inset: { paddingHorizontal: space.md },
+  items: { gap: space.sm },
+  item: { width: 236, justifyContent: 'space-between', gap: space.xs, padding: space.sm },
+});

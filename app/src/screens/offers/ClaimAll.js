@@ -1,0 +1,53 @@
+import { View } from 'react-native';
+import { useDispatch, useSelector } from 'react-redux';
+import { formatRupeesShort } from '#rules/money.js';
+import { ONE_RUPEE_PAISE } from '#rules/offers.js';
+import { Button } from '../../components/Button';
+import { haptics } from '../../services/haptics';
+import { setQuantities } from '../../store/cartActions';
+import { selectClaimIn } from '../../store/claims';
+import { layout } from '../../styles/theme';
+
+/** Claims every open pack of `products`, or gives back those held wholly at ₹1. `narrowed` by a filter, it says so. */
+export function ClaimAll({ section, products, narrowed }) {
+  const dispatch = useDispatch();
+  const claimIn = useSelector(selectClaimIn);
+  const claims = products.map((product) => claimIn(section, product));
+  const open = claims.filter(({ qty, allQty }) => allQty > qty);
+  const held = claims.filter(({ state, mixed }) => state === 'in_cart' && !mixed);
+  const costPaise = open.reduce((sum, { qty, allQty }) => sum + allQty - qty, 0) * ONE_RUPEE_PAISE;
+  const which = narrowed ? 'these' : 'all';
+
+  function claim() {
+    const changes = open.map(({ product, allQty }) => ({ product, qty: allQty }));
+    if (dispatch(setQuantities(changes))) haptics.success();
+  }
+  function giveBack() {
+    dispatch(setQuantities(held.map(({ product }) => ({ product, qty: 0 }))));
+    haptics.tap();
+  }
+
+  return (
+    <View style={layout.row}>
+      <Button
+        title={
+          open.length > 0
+            ? `Claim ${which} for ${formatRupeesShort(costPaise)}`
+            : 'Nothing left to claim'
+        }
+        kind="light"
+        compact
+        disabled={open.length === 0}
+        onPress={claim}
+        style={layout.fill}
+      />
+      <Button
+        title={`Give ${which} back`}
+        kind="rupee"
+        compact
+        disabled={held.length === 0}
+        onPress={giveBack}
+      />
+    </View>
+  );
+}

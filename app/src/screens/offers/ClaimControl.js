@@ -1,0 +1,90 @@
+import { StyleSheet, View } from 'react-native';
+import { formatCount } from '#rules/money.js';
+import { Button, IconButton } from '../../components/Button';
+import { Icon } from '../../components/Icon';
+import { QuantityStepper } from '../../components/product/QuantityStepper';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import { haptics } from '../../services/haptics';
+import { colors, radius, size, space, tones } from '../../styles/theme';
+
+const CLOSED = {
+  claimed: { icon: 'checkmark-done', label: 'Already claimed' },
+  gone: { icon: 'close-circle-outline', label: 'All gone' },
+  ended: { icon: 'time-outline', label: 'Ended' },
+  upcoming: { icon: 'lock-closed-outline', label: 'Not open yet' },
+  cheaper: { icon: 'pricetag-outline', label: 'No claim needed' },
+};
+
+function Held({ detail }) {
+  return (
+    <View style={styles.words}>
+      <Text variant="label" tone="rupee" center>
+        In your cart
+      </Text>
+      <Text variant="caption" tone="neutral" center>
+        {detail}
+      </Text>
+    </View>
+  );
+}
+
+/** The foot of a ClaimCard. `line` is from useCartLine. */
+export function ClaimControl({ product, claim: { state, packs, limit, mixed }, line }) {
+  if (CLOSED[state]) {
+    return (
+      <View style={[styles.control, styles.closed]}>
+        <Icon name={CLOSED[state].icon} size={16} tone="neutral" />
+        <Text variant="label" tone="neutral" style={styles.words}>
+          {CLOSED[state].label}
+        </Text>
+      </View>
+    );
+  }
+  // The ₹1 packs are the first of any quantity, so they cannot be given back apart from the rest.
+  if (mixed) return <QuantityStepper {...line.stepper} />;
+
+  const take = () => line.setQty((packs + 1) * product.packSize) && haptics.success();
+  const giveBack = () => line.setQty((packs - 1) * product.packSize) && haptics.tap();
+  const giveBackLabel = `Give back ${product.name}`;
+  if (state === 'open')
+    return (
+      <Button title="Claim" label={`Claim ${product.name}`} kind="rupee" compact onPress={take} />
+    );
+  if (limit === 1 && packs === 1) {
+    return (
+      <Touchable label={giveBackLabel} onPress={giveBack} style={[styles.control, styles.held]}>
+        <Icon name="checkmark-circle" tone="rupee" />
+        <Held detail="Tap to give back" />
+      </Touchable>
+    );
+  }
+  return (
+    <View style={[styles.control, styles.held, styles.several]}>
+      <IconButton icon="remove" tone="rupee" label={giveBackLabel} onPress={giveBack} />
+      <Held detail={`${formatCount(packs)} of ${formatCount(limit)}`} />
+      <IconButton
+        icon="add"
+        tone="rupee"
+        label={`Claim more of ${product.name}`}
+        disabled={packs >= limit}
+        onPress={take}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  control: {
+    minHeight: size.target,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.xs,
+    borderRadius: radius.md,
+  },
+  closed: { backgroundColor: colors.well },
+  held: { backgroundColor: tones.rupee.tint },
+  several: { justifyContent: 'space-between', gap: 0 },
+  words: { flexShrink: 1 },
+});

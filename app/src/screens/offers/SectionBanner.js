@@ -1,0 +1,34 @@
+import { StyleSheet, View } from 'react-native';
+import { SECURED_WHEN_ORDERED, termsOf } from '../../components/offer/claimWords';
+import { Countdown } from '../../components/offer/Countdown';
+import { Text } from '../../components/Text';
+import { radius, space, tones } from '../../styles/theme';
+
+/** The head of a one-rupee section that is live or `upcoming`: its terms, its clock and `children`. */
+export function SectionBanner({ section, upcoming, children }) {
+  return (
+    <View style={styles.banner}>
+      <View style={styles.terms}>
+        <Text variant="heading" tone="inverse">
+          {termsOf(section)}
+        </Text>
+        <Text variant="small" tone="inverse">
+          {upcoming ? 'This page opens by itself when it starts.' : SECURED_WHEN_ORDERED}
+        </Text>
+      </View>
+      <Countdown section={section} upcoming={upcoming} inverse />
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    gap: space.md,
+    margin: space.xs,
+    padding: space.lg,
+    borderRadius: radius.lg,
+    backgroundColor: tones.rupee.text,
+  },
+  terms: { gap: space.xs },
+});

@@ -1,0 +1,59 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useEffectEvent } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { MissingBrandsNotice } from '../../components/product/MissingBrandsNotice';
+import { NoProducts, ProductFilters } from '../../components/product/ProductFilters';
+import { ProductGrid } from '../../components/product/ProductGrid';
+import { ErrorState, Skeleton } from '../../components/States';
+import { Text } from '../../components/Text';
+import { useProductFilters } from '../../hooks/useProductFilters';
+import { layout, space } from '../../styles/theme';
+import { countOf } from '../../utils/text';
+import { useRecentSearches } from './RecentSearches';
+import { useSearch } from './useSearch';
+
+/** A search that found something is remembered when the buyer leaves it, not at every letter. */
+function useRememberOnLeaving(words, found) {
+  const navigation = useNavigation();
+  const { remember } = useRecentSearches();
+  const leave = useEffectEvent(() => found && remember(words));
+  useEffect(() => {
+    const stop = navigation.addListener('blur', () => leave());
+    return () => {
+      stop();
+      leave();
+    };
+  }, [navigation]);
+}
+
+/** `onClear` empties the search box. */
+export function SearchResults({ words, onClear }) {
+  const { products, byNameOnly, busy, error, retry } = useSearch(words);
+  const browse = useProductFilters(products);
+  useRememberOnLeaving(words, products.length > 0);
+  if (error) return <ErrorState error={error} onRetry={retry} />;
+  const count = countOf(browse.items.length, 'product');
+  const nothing = busy ? (
+    <Skeleton />
+  ) : (
+    <NoProducts onClear={products.length > 0 ? browse.clear : onClear} />
+  );
+  return (
+    <>
+      <View style={[layout.bar, layout.spread, styles.bar]}>
+        <Text role="status" variant="small" tone="muted" style={layout.fill}>
+          {busy ? 'Searching…' : `${count}${byNameOnly ? ', by name only while offline' : ''}`}
+        </Text>
+        <ProductFilters browse={browse} />
+      </View>
+      {byNameOnly && <MissingBrandsNotice />}
+      {browse.items.length > 0 ? (
+        <ProductGrid items={browse.items} resetKey={words + browse.choiceKey} />
+      ) : (
+        nothing
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ bar: { paddingLeft: space.lg, paddingRight: space.md } });

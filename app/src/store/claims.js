@@ -1,0 +1,52 @@
+import { createSelector } from '@reduxjs/toolkit';
+import { atOneRupee, claimOf, isOneRupee, oneRupeeSavingPaise } from '#rules/claims.js';
+import { selectCart, selectCartEntries } from './cartSelectors';
+import { selectProductsById } from './catalogue';
+import { selectLiveSections, selectOffersOf, selectUpcomingSections } from './sections';
+
+const soonestFirst = (field) => (sections) =>
+  sections.filter(isOneRupee).sort((a, b) => Date.parse(a[field]) - Date.parse(b[field]));
+
+export const selectLiveOneRupee = createSelector([selectLiveSections], soonestFirst('endsAt'));
+export const selectUpcomingOneRupee = createSelector(
+  [selectUpcomingSections],
+  soonestFirst('startsAt'),
+);
+
+/** A section's products that are on sale, in the order that staff gave them. */
+export const selectSectionProducts = createSelector(
+  [selectProductsById, (_, section) => section.productIds],
+  (byId, ids) => ids.map((id) => byId.get(id)).filter((product) => product?.active),
+);
+
+/** `claimIn(section, product)`: the buyer's claim, with the `product` and the cart's `qty` of it. */
+export const selectClaimIn = createSelector(
+  [selectCartEntries, selectOffersOf],
+  (entries, offersOf) => (section, product) => {
+    const qty = entries.get(product.id)?.qty ?? 0;
+    return { product, qty, ...claimOf(product, qty, offersOf(product.id), section) };
+  },
+);
+
+/** The products of every live one-rupee section that the buyer can claim and has not. */
+export function selectUnclaimed(state) {
+  const claimIn = selectClaimIn(state);
+  const open = selectLiveOneRupee(state).flatMap((section) =>
+    selectSectionProducts(state, section).filter(
+      (product) => claimIn(section, product).state === 'open',
+    ),
+  );
+  return [...new Set(open)];
+}
+
+export const selectOneRupeeSaving = (state) => oneRupeeSavingPaise(selectCart(state).lines);
+
+/** The brands of the ₹1 packs in the cart or, until there are any, of all that are on offer. */
+export function selectOneRupeeBrandIds(state) {
+  const held = selectCart(state).lines.filter(atOneRupee);
+  const goods =
+    held.length > 0
+      ? held
+      : selectLiveOneRupee(state).flatMap((section) => selectSectionProducts(state, section));
+  return [...new Set(goods.map(({ brandId }) => brandId))];
+}

@@ -1,0 +1,43 @@
+// Where a buyer stands with a product of a one-rupee section. A claim is only a quantity in the
+// cart, so one that is in several live sections has the packs of them all.
+import { sumOf } from './money.js';
+import { ONE_RUPEE_PAISE, priceParts } from './offers.js';
+import { sellableQty, slabPrice } from './products.js';
+
+export const isOneRupee = ({ kind }) => kind === 'one_rupee';
+
+export const atOneRupee = (part) => part.offerKind === 'one_rupee';
+
+/** What one pack at ₹1 saves on its usual price, before tax. */
+export const packSavingPaise = (product) =>
+  Math.max(0, slabPrice(product, product.packSize) - ONE_RUPEE_PAISE) * product.packSize;
+
+/** What the ₹1 prices among priced `lines` save, before tax. */
+export const oneRupeeSavingPaise = (lines) => sumOf(lines.filter(atOneRupee), 'savedPaise');
+
+const hasHadShare = (section, productId) =>
+  (section.packsClaimed?.[productId] ?? 0) >= (section.maxPacksPerBuyer ?? Infinity);
+
+/**
+ * The claim on a product of the live `section`, given the cart's `qty` and the product's open
+ * `offers`. Its `state` is 'open', 'in_cart', 'claimed' (on earlier orders), 'gone', or 'cheaper'
+ * when the product costs no more than ₹1 anyway. `packs` of at most `limit` are in the cart at ₹1.
+ * `mixed` means that the cart also holds packs at another price, which giving back must not touch.
+ * `allQty` is the quantity that takes every pack still open; with no limit, it takes one.
+ */
+export function claimOf(product, qty, offers, section) {
+  const none = (state) => ({ state, packs: 0, limit: 0, mixed: qty > 0, allQty: qty });
+  const { packSize } = product;
+  const parts = priceParts(product, qty || packSize, offers);
+  if (!atOneRupee(parts[0]) && parts[0].unitPricePaise <= ONE_RUPEE_PAISE) return none('cheaper');
+  const allowed = sumOf(offers.filter(isOneRupee), 'maxPacks');
+  if (allowed === 0) return none(hasHadShare(section, product.id) ? 'claimed' : 'gone');
+  const inStock = product.active ? sellableQty(product) / packSize : 0;
+  if (inStock === 0) return none('gone');
+
+  const limit = Math.min(allowed, inStock);
+  const packs = qty && Math.ceil(sumOf(parts.filter(atOneRupee), 'qty') / packSize);
+  const mixed = !parts.every(atOneRupee);
+  const allQty = mixed ? qty : Math.max(qty, (allowed === Infinity ? 1 : limit) * packSize);
+  return { state: qty > 0 ? 'in_cart' : 'open', packs, limit, mixed, allQty };
+}
