@@ -70,8 +70,21 @@ export async function purchasesOf(db, userId) {
   const purchases = new Map();
   for (const { id: orderId, createdAt: orderedAt, lines } of rows.map(orderCodec.fromRow)) {
     for (const [productId, qty] of quantitiesOf(lines)) {
-      if (!purchases.has(productId))
-        purchases.set(productId, { productId, qty, orderId, orderedAt, times: 0 });
+      if (!purchases.has(productId)) {
+        const own = lines.filter((line) => line.productId === productId);
+        const [{ brandId, name }] = own;
+        const parts = own.map((line) => ({ qty: line.qty, unitPricePaise: line.unitPricePaise }));
+        purchases.set(productId, {
+          productId,
+          brandId,
+          name,
+          qty,
+          parts,
+          orderId,
+          orderedAt,
+          times: 0,
+        });
+      }
       purchases.get(productId).times++;
     }
   }

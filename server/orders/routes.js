@@ -31,7 +31,10 @@ const orderInput = z.object({
 
 const purchaseSchema = z.object({
   productId: z.string(),
+  brandId: z.string(),
+  name: z.string(),
   qty: z.int(),
+  parts: z.array(z.object({ qty: z.int(), unitPricePaise: z.int() })),
   orderId: z.string(),
   orderedAt: moment,
   times: z.int(),

@@ -2,13 +2,13 @@
 // are there at launch and offline.
 import { createSelector } from '@reduxjs/toolkit';
 import { sameData } from '../utils/sameData';
-import { selectBrandsById, selectProductsById } from './catalogue';
+import { selectBrandsById } from './catalogue';
 import { preferencesSet } from './preferences';
 import { serverApi } from './serverApi';
 
 const NONE = [];
 
-/** `[{ productId, qty, orderId, orderedAt, times }]`, most recently bought first. */
+/** `[{ productId, brandId, name, qty, parts, orderId, orderedAt, times }]`, most recently bought first. */
 export const selectPurchases = (state) => state.preferences.purchases ?? NONE;
 export const selectPinnedBrandIds = (state) => state.preferences.pinnedBrandIds ?? NONE;
 
@@ -19,9 +19,9 @@ export const selectPurchasesByProduct = createSelector(
 
 /** Brands on sale that the buyer pinned, then those ordered from, the latest first. */
 export const selectOwnBrandIds = createSelector(
-  [selectPinnedBrandIds, selectPurchases, selectProductsById, selectBrandsById],
-  (pinned, purchases, products, brands) => {
-    const ordered = purchases.map(({ productId }) => products.get(productId)?.brandId);
+  [selectPinnedBrandIds, selectPurchases, selectBrandsById],
+  (pinned, purchases, brands) => {
+    const ordered = purchases.map(({ brandId }) => brandId);
     return [...new Set([...pinned, ...ordered])].filter((id) => brands.get(id)?.active);
   },
   { memoizeOptions: { resultEqualityCheck: sameData } },
