@@ -1,7 +1,7 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { pickedBytes } from './pickedBytes';
 
-const MEGABYTE = 1024 * 1024;
+export const MEGABYTE = 1024 * 1024;
 
 /** How long a call that carries a file may take, on a slow line. */
 export const UPLOAD_TIMEOUT_MS = 15 * 60_000;

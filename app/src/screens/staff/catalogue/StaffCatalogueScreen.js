@@ -1,0 +1,133 @@
+import { openBrowserAsync } from 'expo-web-browser';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { useSelector } from 'react-redux';
+import { Button } from '../../../components/Button';
+import { Notice } from '../../../components/Notice';
+import { Pill } from '../../../components/Pill';
+import { Screen } from '../../../components/Screen';
+import { SearchBox } from '../../../components/SearchBox';
+import { Tag } from '../../../components/Tag';
+import { useFreshCatalogue } from '../../../hooks/useFreshCatalogue';
+import { useGo } from '../../../hooks/useGo';
+import { serverUrl } from '../../../services/api';
+import { selectBrandProducts } from '../../../store/catalogue';
+import { useChangeCatalogueMutation } from '../../../store/staffCatalogueApi';
+import { layout } from '../../../styles/theme';
+import { matchProducts } from '../../../utils/text';
+import { ArchiveButton } from './ArchiveButton';
+import { catalogueFacts } from './catalogueFacts';
+import { CardLink, WholeList } from './ListParts';
+import { PagesDialog } from './PagesDialog';
+import { WithCatalogue } from './WithCatalogue';
+
+const ABOUT_SOURCE = {
+  scan: 'This PDF is a scan, so its SKUs cannot be read. Buyers can still open it. Set pages by hand to let them order from a page.',
+  link: 'A linked catalogue is not read. Set pages by hand to let buyers order from a page.',
+  sample: 'This sample is drawn from the products, so its pages cannot be set.',
+};
+
+/** The lists of products that have any, with those that need attention first. */
+function listsOf({ notFound, pages, pagesByHand }, products) {
+  return Object.entries({
+    'Not found': notFound.map(({ productId, ...product }) => ({ id: productId, ...product })),
+    'On a page': products
+      .filter(({ id }) => pages[id])
+      .sort((a, b) => pages[a.id][0] - pages[b.id][0]),
+    'Not in it': products.filter(({ id }) => pagesByHand[id]?.length === 0),
+  })
+    .map(([label, items]) => ({ label, items }))
+    .filter(({ items }) => items.length > 0);
+}
+
+function Actions({ catalogue }) {
+  const go = useGo();
+  const { id: catalogueId, brandId, pdfUrl, active, source } = catalogue;
+  return (
+    <>
+      {!active && (
+        <Notice tone="warning" message="This catalogue is retired, so buyers do not see it." />
+      )}
+      <View style={layout.wrap}>
+        <Button title="Open" onPress={() => openBrowserAsync(serverUrl(pdfUrl))} />
+        <Button
+          title="Edit"
+          kind="secondary"
+          onPress={() => go.to('EditCatalogue', { brandId, catalogueId })}
+        />
+        <ArchiveButton
+          record={catalogue}
+          useSave={useChangeCatalogueMutation}
+          noun="catalogue"
+          verb="Retire"
+          effect="Buyers no longer see it. Its products stay on sale."
+        />
+      </View>
+      <Notice message={ABOUT_SOURCE[source]} />
+    </>
+  );
+}
+
+function CataloguePages({ catalogue }) {
+  useFreshCatalogue();
+  const products = useSelector((state) => selectBrandProducts(state, catalogue.brandId));
+  const [chosen, setChosen] = useState(null);
+  const [search, setSearch] = useState('');
+  const [editing, setEditing] = useState(null);
+  const lists = listsOf(catalogue, products);
+  const shown = lists.find(({ label }) => label === chosen) ?? lists[0];
+
+  const renderProduct = (product) => {
+    const pages = catalogue.pages[product.id];
+    return (
+      <CardLink
+        title={product.name}
+        detail={catalogue.pagesByHand[product.id] ? `${product.sku} · set by hand` : product.sku}
+        right={pages && <Tag label={`Page ${pages[0]}${pages.length > 1 ? ' and more' : ''}`} />}
+        onPress={catalogue.source === 'sample' ? null : () => setEditing(product)}
+      />
+    );
+  };
+  const header = (
+    <>
+      <Actions catalogue={catalogue} />
+      <View style={layout.wrap}>
+        {lists.map(({ label, items }) => (
+          <Pill
+            key={label}
+            label={label}
+            count={items.length}
+            selected={label === shown.label}
+            onPress={() => setChosen(label)}
+          />
+        ))}
+      </View>
+      {shown && <SearchBox label="Name or SKU" value={search} onChange={setSearch} />}
+    </>
+  );
+  return (
+    <Screen title={catalogue.title} subtitle={catalogueFacts(catalogue)}>
+      <WholeList
+        items={matchProducts(shown?.items ?? [], search)}
+        renderItem={renderProduct}
+        header={header}
+        empty={
+          shown
+            ? { title: 'No products match', message: 'Change the search, or try another list.' }
+            : { title: 'No products yet', message: "Import this brand's price list." }
+        }
+      />
+      {editing && (
+        <PagesDialog catalogue={catalogue} product={editing} onClose={() => setEditing(null)} />
+      )}
+    </Screen>
+  );
+}
+
+export default function StaffCatalogueScreen({ route }) {
+  return (
+    <WithCatalogue {...route.params}>
+      {(catalogue) => <CataloguePages catalogue={catalogue} />}
+    </WithCatalogue>
+  );
+}
