@@ -8,6 +8,7 @@ import ProductDetailScreen from '../screens/products/ProductDetailScreen';
 import ProductListScreen from '../screens/products/ProductListScreen';
 import SearchScreen from '../screens/search/SearchScreen';
 import { lazyScreen } from './lazyScreen';
+import { STAFF_CATALOGUE_SCREENS } from './staffCatalogueScreens';
 
 export const BusinessProfileScreen = lazyScreen(
   () => import('../screens/account/BusinessProfileScreen'),
@@ -35,4 +36,5 @@ export const STACK = [
   { name: 'TopUp', path: 'one-rupee/top-up', component: TopUpScreen },
   { name: 'CartPage', path: 'cart/review', component: CartScreen },
   { name: 'BusinessProfile', path: 'account/profile', component: BusinessProfileScreen },
+  ...STAFF_CATALOGUE_SCREENS,
 ];

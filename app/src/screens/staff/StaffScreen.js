@@ -1,9 +1,13 @@
 import { Screen } from '../../components/Screen';
 import { TopTabs } from '../../components/TopTabs';
+import CataloguePanel from './catalogue/CataloguePanel';
 import OrderQueue from './orders/OrderQueue';
 
 /** In the order shown. A `Panel` fills the space under the tabs, and has no Screen of its own. */
-const PANELS = [{ key: 'orders', label: 'Orders', Panel: OrderQueue }];
+const PANELS = [
+  { key: 'orders', label: 'Orders', Panel: OrderQueue },
+  { key: 'catalogue', label: 'Catalogue', Panel: CataloguePanel },
+];
 
 /** The chosen tab is in the link, as in `staff?tab=offers`, so that a reload keeps it. */
 export default function StaffScreen({ navigation, route }) {
