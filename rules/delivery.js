@@ -8,3 +8,6 @@ export const statesOfPincode = (record) => [record.state, ...record.otherStates]
 /** The place of supply: the address's state while its pincode's record allows it, else the record's. */
 export const deliveryStateOf = (address, record) =>
   !record || statesOfPincode(record).includes(address.state) ? address.state : record.state;
+
+/** For a new pincode that is given none. */
+export const DEFAULT_DELIVERY_DAYS = 5;

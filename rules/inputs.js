@@ -122,6 +122,10 @@ export const paymentInput = z
     error: 'Enter an amount above zero',
   });
 
+export const cancelInput = z.object({ reason: text('a reason', 300) });
+export const payoutInput = z.object({ reference });
+export const trackingNo = optionalText(60);
+
 export const repaymentInput = z.object({
   amountPaise: amountPaise.min(1, 'Enter an amount above zero'),
   reference,

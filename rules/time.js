@@ -26,6 +26,8 @@ export function indianTime(time) {
 export const fromIndianTime = ({ year, month, day = 1, hour = 0, minute = 0 }) =>
   Date.UTC(year, month - 1, day, hour, minute) - INDIA_OFFSET;
 
+export const startOfMinute = (time) => time - (time % MINUTE);
+
 export const startOfIndianDay = (time) =>
   fromIndianTime({ ...indianTime(time), hour: 0, minute: 0 });
 
@@ -36,11 +38,14 @@ export function financialYear(time) {
   return `${twoDigits(first)}-${twoDigits(first + 1)}`;
 }
 
-/** "6 Jan 2027" */
-export function formatDate(time) {
-  const { year, month, day } = indianTime(time);
-  return `${day} ${MONTHS[month - 1]} ${year}`;
+/** "Jan 2027" */
+export function formatMonth(time) {
+  const { year, month } = indianTime(time);
+  return `${MONTHS[month - 1]} ${year}`;
 }
+
+/** "6 Jan 2027" */
+export const formatDate = (time) => `${indianTime(time).day} ${formatMonth(time)}`;
 
 /** "6 Jan 2027, 2:05 pm" */
 export function formatDateTime(time) {

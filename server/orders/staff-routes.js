@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { optionalText, paymentInput, text } from '#rules/inputs.js';
+import { cancelInput, optionalText, paymentInput, trackingNo } from '#rules/inputs.js';
 import { idParams as params, listOf, pageQuery, route } from '../http/schemas.js';
 import { recordPayment } from '../payments/payments.js';
 import { advanceOrder } from './advance.js';
@@ -23,7 +23,7 @@ export async function staffOrderRoutes(app, { shop }) {
     '/staff/orders/:id/advance',
     route('Move an order to its next status', {
       params,
-      body: z.object({ to: status, trackingNo: optionalText(60) }),
+      body: z.object({ to: status, trackingNo }),
       gives,
     }),
     one((request) => advanceOrder(shop, request.params.id, request.body)),
@@ -33,7 +33,7 @@ export async function staffOrderRoutes(app, { shop }) {
     '/staff/orders/:id/cancel',
     route('Cancel an order before it ships', {
       params,
-      body: z.object({ reason: text('a reason', 300) }),
+      body: cancelInput,
       gives,
     }),
     one((request) =>

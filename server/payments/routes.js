@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { id, paymentInput, reference } from '#rules/inputs.js';
+import { id, paymentInput, payoutInput } from '#rules/inputs.js';
 import {
   done,
   idParams,
@@ -71,7 +71,7 @@ export async function paymentRoutes(app, { shop }) {
     '/staff/refunds/:id/payout',
     route('Record that a refund was paid out', {
       params: idParams,
-      body: z.object({ reference }),
+      body: payoutInput,
       gives: refundSchema,
     }),
     ({ params, body }) => recordPayout(shop, params.id, body.reference),

@@ -1,10 +1,11 @@
 import { z } from 'zod';
+import { DEFAULT_DELIVERY_DAYS } from '#rules/delivery.js';
 import { pincodeInput } from '#rules/inputs.js';
 import { acceptFiles } from '../files/uploads.js';
 import { route } from '../http/schemas.js';
 import { importFile, importQuery, importResultSchema } from '../spreadsheets/uploads.js';
 import { planPincodes } from './import-plan.js';
-import { DEFAULT_DELIVERY_DAYS, pincodeCodec, savePincodes } from './pincodes.js';
+import { pincodeCodec, savePincodes } from './pincodes.js';
 import { pincodeSchema } from './routes.js';
 
 // Room for a directory with a row for every post office.

@@ -1,8 +1,7 @@
+import { DEFAULT_DELIVERY_DAYS } from '#rules/delivery.js';
 import { codec, contains, countRows, upsert } from '../db/rows.js';
 import { page } from '../http/schemas.js';
 import { found } from '../refusal.js';
-
-export const DEFAULT_DELIVERY_DAYS = 5;
 
 export const pincodeCodec = codec({ json: ['otherStates'], flags: ['active'] });
 
