@@ -1,11 +1,7 @@
 import { useEffect } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
-import {
-  keepPreference,
-  selectOwnBrandIds,
-  selectPurchasesByProduct,
-  usePurchasesQuery,
-} from '../store/purchases';
+import { keepPreference } from '../store/preferences';
+import { selectOwnBrandIds, selectPurchasesByProduct, usePurchasesQuery } from '../store/purchases';
 import { useOnReturn } from './useOnReturn';
 
 // The answer is read from the device's copy, so the call's progress redraws nothing.

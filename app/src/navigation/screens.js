@@ -1,5 +1,10 @@
 // Every screen, with its link under /app/. Those that a buyer browses with are in the first download,
 // so that they open at once and offline; the rest go through `lazyScreen`.
+import BrandScreen from '../screens/brands/BrandScreen';
+import BrandsScreen from '../screens/brands/BrandsScreen';
+import CataloguePageScreen from '../screens/brands/CataloguePageScreen';
+import CatalogueScreen from '../screens/brands/CatalogueScreen';
+import AccountScreen from '../screens/account/AccountScreen';
 import CartScreen from '../screens/cart/CartScreen';
 import HomeScreen from '../screens/home/HomeScreen';
 import OneRupeeScreen from '../screens/offers/OneRupeeScreen';
@@ -17,7 +22,15 @@ export const BusinessProfileScreen = lazyScreen(
 /** In the order shown. `icon` is an Ionicons name that also has an `-outline` form. */
 export const TABS = [
   { name: 'Home', path: '', icon: 'home', component: HomeScreen },
+  { name: 'Brands', path: 'brands', icon: 'ribbon', component: BrandsScreen },
   { name: 'Cart', path: 'cart', icon: 'cart', component: CartScreen },
+  {
+    name: 'Orders',
+    path: 'orders',
+    icon: 'receipt',
+    component: lazyScreen(() => import('../screens/orders/OrdersScreen')),
+  },
+  { name: 'Account', path: 'account', icon: 'person', component: AccountScreen },
   {
     name: 'Staff',
     path: 'staff',
@@ -31,10 +44,76 @@ export const TABS = [
 export const STACK = [
   { name: 'ProductList', path: 'products', component: ProductListScreen },
   { name: 'Product', path: 'products/:productId', component: ProductDetailScreen },
+  { name: 'Brand', path: 'brands/:brandId', component: BrandScreen },
+  {
+    name: 'Catalogue',
+    path: 'brands/:brandId/catalogues/:catalogueId',
+    component: CatalogueScreen,
+  },
+  {
+    name: 'CataloguePage',
+    path: 'brands/:brandId/catalogues/:catalogueId/pages/:page',
+    component: CataloguePageScreen,
+  },
   { name: 'Search', path: 'search', component: SearchScreen },
   { name: 'OneRupee', path: 'one-rupee', component: OneRupeeScreen },
   { name: 'TopUp', path: 'one-rupee/top-up', component: TopUpScreen },
   { name: 'CartPage', path: 'cart/review', component: CartScreen },
+  {
+    name: 'PasteOrder',
+    path: 'cart/paste',
+    component: lazyScreen(() => import('../screens/cart/PasteOrderScreen')),
+  },
+  {
+    name: 'Checkout',
+    path: 'checkout',
+    component: lazyScreen(() => import('../screens/cart/CheckoutScreen')),
+  },
+  {
+    name: 'OrderConfirmation',
+    path: 'orders/:orderId/placed',
+    component: lazyScreen(() => import('../screens/orders/OrderConfirmationScreen')),
+  },
+  {
+    name: 'Order',
+    path: 'orders/:orderId',
+    component: lazyScreen(() => import('../screens/orders/OrderDetailScreen')),
+  },
+  {
+    name: 'Addresses',
+    path: 'account/addresses',
+    component: lazyScreen(() => import('../screens/account/AddressesScreen')),
+  },
   { name: 'BusinessProfile', path: 'account/profile', component: BusinessProfileScreen },
   ...STAFF_CATALOGUE_SCREENS,
+  {
+    name: 'StaffOrder',
+    path: 'staff/orders/:orderId',
+    staff: true,
+    component: lazyScreen(() => import('../screens/staff/orders/StaffOrderScreen')),
+  },
+  {
+    name: 'StaffSection',
+    path: 'staff/offers/:sectionId',
+    staff: true,
+    component: lazyScreen(() => import('../screens/staff/offers/SectionScreen')),
+  },
+  {
+    name: 'SectionEditor',
+    path: 'staff/offer-editor',
+    staff: true,
+    component: lazyScreen(() => import('../screens/staff/offers/SectionEditorScreen')),
+  },
+  {
+    name: 'PincodeImport',
+    path: 'staff/pincodes/import',
+    staff: true,
+    component: lazyScreen(() => import('../screens/staff/pincodes/PincodeImportScreen')),
+  },
+  {
+    name: 'StaffBuyer',
+    path: 'staff/buyers/:userId',
+    staff: true,
+    component: lazyScreen(() => import('../screens/staff/buyers/BuyerScreen')),
+  },
 ];

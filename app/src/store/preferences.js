@@ -1,4 +1,5 @@
 import { createSlice } from '@reduxjs/toolkit';
+import { sameData } from '../utils/sameData';
 
 /** Small things that one account chose on this device, by name. */
 const slice = createSlice({
@@ -9,3 +10,8 @@ const slice = createSlice({
 
 export const preferencesReducer = slice.reducer;
 export const { preferencesSet } = slice.actions;
+
+/** Sets a preference unless it already has this value, which would redraw and rewrite for nothing. */
+export const keepPreference = (name, value) => (dispatch, getState) => {
+  if (!sameData(getState().preferences[name], value)) dispatch(preferencesSet({ [name]: value }));
+};

@@ -3,7 +3,7 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { sameData } from '../utils/sameData';
 import { selectBrandsById } from './catalogue';
-import { preferencesSet } from './preferences';
+import { keepPreference, preferencesSet } from './preferences';
 import { serverApi } from './serverApi';
 
 const NONE = [];
@@ -26,12 +26,6 @@ export const selectOwnBrandIds = createSelector(
   },
   { memoizeOptions: { resultEqualityCheck: sameData } },
 );
-
-/** Sets a preference unless it already has this value, which would redraw and rewrite for nothing. */
-export const keepPreference = (name, value) => (dispatch, getState) => {
-  if (!sameData(getState().preferences[name] ?? NONE, value))
-    dispatch(preferencesSet({ [name]: value }));
-};
 
 export const togglePin = (brandId) => (dispatch, getState) => {
   const pinned = selectPinnedBrandIds(getState());

@@ -13,12 +13,12 @@ export function byName(a, b) {
   return first < second ? -1 : 1;
 }
 
-/** The products whose name or SKU holds every word of `query`. */
+/** The products whose name or SKU holds every word of `query`. "gp10" finds GP-10. */
 export function matchProducts(products, query) {
   const words = query.toLowerCase().split(/\s+/).filter(Boolean);
   if (words.length === 0) return products;
   return products.filter(({ name, sku }) => {
-    const text = `${name} ${sku}`.toLowerCase();
+    const text = `${name} ${sku} ${sku.replace(/[\s./-]/g, '')}`.toLowerCase();
     return words.every((word) => text.includes(word));
   });
 }

@@ -1,63 +1,36 @@
 import { useMemo } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
-import { useGo } from '../../hooks/useGo';
+import { useBrandIndexer } from '../../hooks/useBrandSearch';
 import { usePurchases } from '../../hooks/usePurchases';
 import { selectBrands, selectProductsByBrand } from '../../store/catalogue';
 import { selectOwnBrandIds } from '../../store/purchases';
-import { layout, space } from '../../styles/theme';
 import { countOf } from '../../utils/text';
-import { Text } from '../Text';
-import { Touchable } from '../Touchable';
-import { BrandLogo } from './BrandLogo';
+import { BrandStrip } from './BrandStrip';
 
 const TILES = 12;
+const AFTER_LAUNCH_MS = 3000;
 
 /** A sideways strip of brands: the buyer's own, then the widest ranges. `style` pads its content. */
 export function BrandTiles({ style }) {
-  const go = useGo();
   usePurchases();
+  // Every launch shows these tiles, so the directory's search is ready before a connection drops.
+  useBrandIndexer(AFTER_LAUNCH_MS);
   const brands = useSelector(selectBrands);
   const ranges = useSelector(selectProductsByBrand);
   const ownIds = useSelector(selectOwnBrandIds);
-  const tiles = useMemo(() => {
+  const shown = useMemo(() => {
     const rank = ({ id }) => (ownIds.includes(id) ? ownIds.indexOf(id) : ownIds.length);
     return brands
       .filter(({ id }) => ranges.has(id))
-      .map((brand) => ({ brand, count: ranges.get(brand.id).length }))
-      .sort((a, b) => rank(a.brand) - rank(b.brand) || b.count - a.count)
+      .sort((a, b) => rank(a) - rank(b) || ranges.get(b.id).length - ranges.get(a.id).length)
       .slice(0, TILES);
   }, [brands, ranges, ownIds]);
   return (
-    <ScrollView
+    <BrandStrip
       testID="brand-tiles"
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      style={styles.strip}
-      contentContainerStyle={[styles.tiles, style]}
-    >
-      {tiles.map(({ brand, count }) => (
-        <Touchable
-          key={brand.id}
-          role="link"
-          onPress={() => go.to('Brand', { brandId: brand.id })}
-          style={[layout.card, styles.tile]}
-        >
-          <BrandLogo brand={brand} size={56} />
-          <Text variant="label" center numberOfLines={2}>
-            {brand.name}
-          </Text>
-          <Text variant="caption" tone="muted" center>
-            {countOf(count, 'product')}
-          </Text>
-        </Touchable>
-      ))}
-    </ScrollView>
+      brands={shown}
+      noteOf={({ id }) => countOf(ranges.get(id).length, 'product')}
+      style={style}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  strip: { flexGrow: 0 },
-  tiles: { gap: space.sm },
-  tile: { width: 108, alignItems: 'center', gap: space.xs, padding: space.sm },
-});

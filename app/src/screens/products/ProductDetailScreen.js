@@ -4,6 +4,9 @@ import { useSelector } from 'react-redux';
 import { formatRupees } from '#rules/money.js';
 import { minimumQty, priceWithGst, stockLevel } from '#rules/products.js';
 import { formatQty, formatUnits, stepUp } from '#rules/quantities.js';
+import { InCatalogues } from '../../components/brand/InCatalogues';
+import { LastTime } from '../../components/brand/LastTime';
+import { MoreFromBrand } from '../../components/brand/MoreFromBrand';
 import { BrowseScreen } from '../../components/BrowseScreen';
 import { Notice } from '../../components/Notice';
 import { Picture } from '../../components/Picture';
@@ -16,6 +19,7 @@ import { EmptyState } from '../../components/States';
 import { Tag } from '../../components/Tag';
 import { Heading, Text } from '../../components/Text';
 import { useGo } from '../../hooks/useGo';
+import { usePurchases } from '../../hooks/usePurchases';
 import { selectCartQty, selectProductOf } from '../../store/cartSelectors';
 import { selectBrand } from '../../store/catalogue';
 import { selectOffers } from '../../store/sections';
@@ -25,7 +29,7 @@ import { AddToCart } from './AddToCart';
 import { PriceSlabs } from './PriceSlabs';
 import { ProductPictures } from './ProductPictures';
 
-function Overview({ product, offers, brand }) {
+function Overview({ product, offers, brand, onRepeated }) {
   const go = useGo();
   const offer = shownOffer(product, offers);
   const withGst = priceWithGst(shownPrice(product, offers), product.gstRatePct);
@@ -52,6 +56,7 @@ function Overview({ product, offers, brand }) {
           message={`The offer covers ${formatQty(product, offer.maxPacks * product.packSize)}. More are charged at the usual price.`}
         />
       )}
+      <LastTime product={product} onRepeated={onRepeated} />
       {brand && (
         <LinkRow
           role="link"
@@ -83,6 +88,7 @@ function ProductDetail({ product }) {
   const offers = useSelector((state) => selectOffers(state, product.id));
   const brand = useSelector((state) => selectBrand(state, product.brandId));
   const inCart = useSelector((state) => selectCartQty(state, product.id));
+  usePurchases();
   const [chosenQty, setChosenQty] = useState(null);
   const soldOut = !product.active || stockLevel(product) === 'out';
   const qty = chosenQty ?? (inCart || (soldOut ? 0 : stepUp(product, 0, offers)));
@@ -99,11 +105,18 @@ function ProductDetail({ product }) {
       }
     >
       <Page style={styles.page}>
-        <Overview product={product} offers={offers} brand={brand} />
+        <Overview
+          product={product}
+          offers={offers}
+          brand={brand}
+          onRepeated={() => setChosenQty(null)}
+        />
         <Section title="Price slabs">
           <PriceSlabs product={product} qty={qty} onChoose={setChosenQty} disabled={soldOut} />
         </Section>
+        <InCatalogues product={product} />
         <Facts product={product} />
+        {brand && <MoreFromBrand product={product} brand={brand} />}
       </Page>
     </BrowseScreen>
   );

@@ -1,0 +1,63 @@
+import { StyleSheet } from 'react-native';
+import { useDispatch, useSelector } from 'react-redux';
+import { formatPacks, formatUnits } from '#rules/quantities.js';
+import { useToast } from '../../hooks/useToast';
+import { haptics } from '../../services/haptics';
+import { selectCartQty } from '../../store/cartSelectors';
+import { selectPurchasesByProduct } from '../../store/purchases';
+import { repeatPurchases } from '../../store/repeat';
+import { radius, size, space, tones } from '../../styles/theme';
+import { Icon } from '../Icon';
+import { Text } from '../Text';
+import { Touchable } from '../Touchable';
+
+function RepeatButton({ product, purchase, onRepeated }) {
+  const dispatch = useDispatch();
+  const toast = useToast();
+  const { qty } = purchase;
+  const repeated = useSelector((state) => selectCartQty(state, product.id) === qty);
+  const inPacks = product.packSize > 1 && qty % product.packSize === 0;
+  const words = `Last time: ${inPacks ? formatPacks(qty / product.packSize) : formatUnits(product, qty)}`;
+  const tone = repeated ? 'success' : 'action';
+
+  function repeat() {
+    const outcome = dispatch(repeatPurchases([purchase]));
+    if (!outcome) return;
+    haptics[outcome.added ? 'tap' : 'warning']();
+    if (outcome.changes.length > 0) toast(outcome.changes[0].message);
+    onRepeated?.();
+  }
+
+  return (
+    <Touchable
+      label={`${words}. Repeat ${product.name}`}
+      onPress={repeat}
+      style={[styles.button, { backgroundColor: tones[tone].tint }]}
+    >
+      <Icon name={repeated ? 'checkmark' : 'repeat'} size={16} tone={tone} />
+      <Text variant="caption" tone={tone} bold style={styles.words}>
+        {words}
+      </Text>
+    </Touchable>
+  );
+}
+
+/** "Last time: 12 packs" on a product that the buyer has bought. A tap sets that quantity again. */
+export function LastTime({ product, onRepeated }) {
+  const purchase = useSelector((state) => selectPurchasesByProduct(state).get(product.id));
+  if (!purchase) return null;
+  return <RepeatButton product={product} purchase={purchase} onRepeated={onRepeated} />;
+}
+
+const styles = StyleSheet.create({
+  button: {
+    minHeight: size.target,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.xs,
+    paddingHorizontal: space.sm,
+    borderRadius: radius.md,
+  },
+  words: { flexShrink: 1 },
+});

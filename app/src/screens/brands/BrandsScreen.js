@@ -1,0 +1,132 @@
+import { FlashList } from '@shopify/flash-list';
+import { useEffect } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
+import { BrandStrip } from '../../components/brand/BrandStrip';
+import { ListHeading, StickyHeading } from '../../components/brand/ListHeading';
+import { BrowseScreen } from '../../components/BrowseScreen';
+import { PillStrip } from '../../components/PillStrip';
+import { EmptyState } from '../../components/States';
+import { useHeadings } from '../../hooks/useHeadings';
+import { useLayout } from '../../hooks/useLayout';
+import { usePullToRefresh } from '../../hooks/usePullToRefresh';
+import { usePurchases } from '../../hooks/usePurchases';
+import { selectBrandsById } from '../../store/catalogue';
+import { selectOwnBrandIds, selectPinnedBrandIds } from '../../store/purchases';
+import { layout, size, space } from '../../styles/theme';
+import { countOf } from '../../utils/text';
+import { BrandRow } from './BrandRow';
+import { JumpButton, JumpRail, RAIL_WIDTH } from './JumpIndex';
+import { useDirectory } from './useDirectory';
+
+const ROW_WIDTH = 360;
+const KEEP_OFFSET = { disabled: true };
+
+const idOf = (item) => item.id;
+const typeOf = (item) => ('heading' in item ? 'heading' : 'brand');
+const renderItem = ({ item }) =>
+  'heading' in item ? (
+    <ListHeading item={item} style={styles.heading} />
+  ) : (
+    <BrandRow entry={item} />
+  );
+const spanHeadings = (place, item, _index, columns) =>
+  (place.span = 'heading' in item ? columns : 1);
+
+function OwnBrands() {
+  const brands = useSelector(selectBrandsById);
+  const ownIds = useSelector(selectOwnBrandIds);
+  const pinned = useSelector(selectPinnedBrandIds);
+  if (ownIds.length === 0) return null;
+  return (
+    <>
+      <ListHeading item={{ heading: 'Your brands' }} style={styles.heading} />
+      <BrandStrip
+        testID="own-brands"
+        brands={ownIds.map((id) => brands.get(id))}
+        noteOf={({ id }) => (pinned.includes(id) ? 'Pinned' : 'Ordered before')}
+        style={styles.strip}
+      />
+    </>
+  );
+}
+
+function NoBrands({ search }) {
+  if (!search.value.trim())
+    return <EmptyState icon="ribbon-outline" title="No brands yet" message="Look again soon." />;
+  return (
+    <EmptyState
+      icon="search-outline"
+      title="No brands match"
+      message="Try the first few letters of the name, or what the brand makes."
+      action={{ title: 'Show all brands', onPress: () => search.onChange('') }}
+    />
+  );
+}
+
+function Directory({ directory }) {
+  const { items, search, trades, lines, narrowed, choiceKey } = directory;
+  const { listProps, headings, passed, current, jumpTo } = useHeadings(items);
+  const columns = Math.max(1, Math.floor(useLayout().browseWidth / ROW_WIDTH));
+  const pull = usePullToRefresh();
+  const list = listProps.ref;
+  useEffect(() => {
+    list.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [list, choiceKey]);
+  const indexed = headings.length > 1;
+  return (
+    <>
+      <PillStrip
+        {...trades}
+        search={search}
+        right={indexed && <JumpButton letters={headings} onJump={jumpTo} />}
+      />
+      {lines && <PillStrip key={trades.selectedKey} {...lines} />}
+      {items.length === 0 ? (
+        <NoBrands search={search} />
+      ) : (
+        <View style={layout.fill}>
+          <FlashList
+            key={columns}
+            testID="brand-directory"
+            data={items}
+            numColumns={columns}
+            keyExtractor={idOf}
+            getItemType={typeOf}
+            overrideItemLayout={spanHeadings}
+            renderItem={renderItem}
+            ListHeaderComponent={narrowed ? null : OwnBrands}
+            keyboardShouldPersistTaps="handled"
+            showsVerticalScrollIndicator={false}
+            maintainVisibleContentPosition={KEEP_OFFSET}
+            contentContainerStyle={indexed ? styles.besideRail : styles.list}
+            {...pull}
+            {...listProps}
+          />
+          <StickyHeading item={passed} />
+          {indexed && <JumpRail letters={headings} currentId={current.id} onJump={jumpTo} />}
+        </View>
+      )}
+    </>
+  );
+}
+
+export default function BrandsScreen() {
+  usePurchases();
+  const directory = useDirectory();
+  return (
+    <BrowseScreen
+      title="Brands"
+      subtitle={directory.count > 0 && countOf(directory.count, 'brand')}
+    >
+      <Directory directory={directory} />
+    </BrowseScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { padding: space.sm, paddingBottom: size.cartBarRoom },
+  besideRail: { paddingLeft: space.sm, paddingRight: RAIL_WIDTH, paddingBottom: size.cartBarRoom },
+  heading: { paddingHorizontal: space.xs },
+  strip: { padding: space.xs },
+});

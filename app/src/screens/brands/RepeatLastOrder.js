@@ -1,0 +1,71 @@
+import { useMemo, useState } from 'react';
+import { View } from 'react-native';
+import { useDispatch, useSelector } from 'react-redux';
+import { formatDate } from '#rules/time.js';
+import { Button } from '../../components/Button';
+import { Dialog } from '../../components/Dialog';
+import { Notice } from '../../components/Notice';
+import { Text } from '../../components/Text';
+import { useToast } from '../../hooks/useToast';
+import { haptics } from '../../services/haptics';
+import { selectPurchases } from '../../store/purchases';
+import { repeatPurchases } from '../../store/repeat';
+import { layout } from '../../styles/theme';
+import { countOf } from '../../utils/text';
+
+const isShortfall = ({ code }) => code !== 'price_changed';
+
+function Outcome({ outcome: { added, changes }, wanted, onClose }) {
+  const title = added
+    ? `${added} of ${countOf(wanted, 'product')} in your cart`
+    : 'Nothing could be repeated';
+  return (
+    <Dialog title={title} actions={[{ title: 'OK', onPress: onClose }]} onClose={onClose}>
+      {[...changes]
+        .sort((a, b) => isShortfall(b) - isShortfall(a))
+        .map((change) => (
+          <Notice
+            key={change.productId + change.code}
+            tone={isShortfall(change) ? 'warning' : 'action'}
+            message={change.message}
+          />
+        ))}
+    </Dialog>
+  );
+}
+
+/** Repeats this brand's part of the latest order that had any of it. */
+export function RepeatLastOrder({ brandId, style }) {
+  const dispatch = useDispatch();
+  const toast = useToast();
+  const purchases = useSelector(selectPurchases);
+  const [outcome, setOutcome] = useState(null);
+  const last = useMemo(() => {
+    const own = purchases.filter((purchase) => purchase.brandId === brandId);
+    return own.filter(({ orderId }) => orderId === own[0].orderId);
+  }, [purchases, brandId]);
+  if (last.length === 0) return null;
+
+  function repeat() {
+    const result = dispatch(repeatPurchases(last, { keepMore: true }));
+    if (!result) return;
+    haptics[result.changes.some(isShortfall) ? 'warning' : 'success']();
+    if (result.changes.length > 0) setOutcome(result);
+    else toast(`${countOf(result.added, 'product')} in your cart, as last time.`, 'success');
+  }
+
+  return (
+    <View style={style}>
+      <View style={layout.fill}>
+        <Text variant="label">Your last order</Text>
+        <Text variant="caption" tone="muted">
+          {countOf(last.length, 'product')} · {formatDate(Date.parse(last[0].orderedAt))}
+        </Text>
+      </View>
+      <Button title="Repeat all" icon="repeat" kind="secondary" compact onPress={repeat} />
+      {outcome && (
+        <Outcome outcome={outcome} wanted={last.length} onClose={() => setOutcome(null)} />
+      )}
+    </View>
+  );
+}
