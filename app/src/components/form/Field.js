@@ -18,6 +18,9 @@ export const INPUTS = {
   phone: { mask: repeat(/\d/, 12), inputMode: 'tel', autoComplete: 'tel' },
 };
 
+// An iPhone's number pads have no return key, and get a Done bar only if one is named.
+const NUMBER_PADS = ['numeric', 'decimal', 'tel'];
+
 /** The label above any control, and its error, warning or hint below. */
 export function Labelled({ label, error, warning, hint, style, children }) {
   const note = error || warning || hint;
@@ -59,6 +62,7 @@ export function Field({
       <Input
         aria-label={label}
         aria-invalid={Boolean(error)}
+        enterKeyHint={NUMBER_PADS.includes(props.inputMode) ? 'done' : undefined}
         placeholder=""
         placeholderTextColor={colors.muted}
         value={value ?? ''}

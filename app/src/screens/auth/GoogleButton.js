@@ -1,8 +1,10 @@
+import { isRunningInExpoGo } from 'expo';
 import { useState } from 'react';
 import { Button } from '../../components/Button';
 
-// The library is native code that Expo Go lacks, so it is loaded only when asked for.
 async function askGoogle({ webClientId, iosClientId }) {
+  // Metro treats a module that throws as it loads as a crash, which no `catch` can stop.
+  if (isRunningInExpoGo()) throw new Error('Expo Go cannot do it: use a development build.');
   const { GoogleOneTapSignIn, isSuccessResponse } =
     await import('react-native-nitro-google-signin');
   GoogleOneTapSignIn.configure({ webClientId, iosClientId });
@@ -20,7 +22,8 @@ export function GoogleButton({ google, onToken, onError }) {
       const idToken = await askGoogle(google);
       if (idToken) onToken(idToken);
     } catch (error) {
-      onError(`Google sign-in did not finish. ${error.message}`);
+      // On Android the first line is followed by a Java stack trace.
+      onError(`Google sign-in did not finish. ${error.message.split('\n')[0]}`);
     }
     setBusy(false);
   }
