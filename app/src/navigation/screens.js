@@ -13,7 +13,7 @@ import ProductDetailScreen from '../screens/products/ProductDetailScreen';
 import ProductListScreen from '../screens/products/ProductListScreen';
 import SearchScreen from '../screens/search/SearchScreen';
 import { lazyScreen } from './lazyScreen';
-import { STAFF_CATALOGUE_SCREENS } from './staffCatalogueScreens';
+import { STAFF_STACK, staffScreen } from './staffScreens';
 
 export const BusinessProfileScreen = lazyScreen(
   () => import('../screens/account/BusinessProfileScreen'),
@@ -36,7 +36,7 @@ export const TABS = [
     path: 'staff',
     icon: 'briefcase',
     staff: true,
-    component: lazyScreen(() => import('../screens/staff/StaffScreen')),
+    component: staffScreen('Staff'),
   },
 ];
 
@@ -85,35 +85,5 @@ export const STACK = [
     component: lazyScreen(() => import('../screens/account/AddressesScreen')),
   },
   { name: 'BusinessProfile', path: 'account/profile', component: BusinessProfileScreen },
-  ...STAFF_CATALOGUE_SCREENS,
-  {
-    name: 'StaffOrder',
-    path: 'staff/orders/:orderId',
-    staff: true,
-    component: lazyScreen(() => import('../screens/staff/orders/StaffOrderScreen')),
-  },
-  {
-    name: 'StaffSection',
-    path: 'staff/offers/:sectionId',
-    staff: true,
-    component: lazyScreen(() => import('../screens/staff/offers/SectionScreen')),
-  },
-  {
-    name: 'SectionEditor',
-    path: 'staff/offer-editor',
-    staff: true,
-    component: lazyScreen(() => import('../screens/staff/offers/SectionEditorScreen')),
-  },
-  {
-    name: 'PincodeImport',
-    path: 'staff/pincodes/import',
-    staff: true,
-    component: lazyScreen(() => import('../screens/staff/pincodes/PincodeImportScreen')),
-  },
-  {
-    name: 'StaffBuyer',
-    path: 'staff/buyers/:userId',
-    staff: true,
-    component: lazyScreen(() => import('../screens/staff/buyers/BuyerScreen')),
-  },
+  ...STAFF_STACK,
 ];

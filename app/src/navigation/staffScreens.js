@@ -1,0 +1,21 @@
+import { lazyScreen } from './lazyScreen';
+
+/** The screen that screens/staff/index.js exports as `name`. */
+export const staffScreen = (name) =>
+  lazyScreen(async () => ({ default: (await import('../screens/staff'))[name] }));
+
+export const STAFF_STACK = [
+  { name: 'StaffBrand', path: 'staff/brands/:brandId' },
+  { name: 'StaffProducts', path: 'staff/brands/:brandId/products' },
+  { name: 'ImportPriceList', path: 'staff/brands/:brandId/price-list' },
+  { name: 'StaffCatalogue', path: 'staff/brands/:brandId/catalogues/:catalogueId' },
+  { name: 'EditCatalogue', path: 'staff/brands/:brandId/edit-catalogue' },
+  { name: 'EditBrand', path: 'staff/edit-brand' },
+  { name: 'EditProduct', path: 'staff/edit-product' },
+  { name: 'EditCategory', path: 'staff/edit-category' },
+  { name: 'StaffOrder', path: 'staff/orders/:orderId' },
+  { name: 'StaffSection', path: 'staff/offers/:sectionId' },
+  { name: 'SectionEditor', path: 'staff/offer-editor' },
+  { name: 'PincodeImport', path: 'staff/pincodes/import' },
+  { name: 'StaffBuyer', path: 'staff/buyers/:userId' },
+].map((screen) => ({ ...screen, staff: true, component: staffScreen(screen.name) }));
