@@ -7,6 +7,9 @@ const err = ({ name, code, message, stack }) => ({ name, code, message, stack })
 
 /** One JSON object a line, on standard output. A log that cannot be written never stops the shop. */
 export function createLog(level) {
-  const output = pino.destination({ maxLength: MAX_UNWRITTEN_BYTES }).on('error', () => {});
+  // Written at once: a buffered log would try for ever, at exit, to flush itself to a full disk.
+  const output = pino
+    .destination({ sync: true, maxLength: MAX_UNWRITTEN_BYTES })
+    .on('error', () => {});
   return pino({ level, serializers: { err }, timestamp: pino.stdTimeFunctions.isoTime }, output);
 }
