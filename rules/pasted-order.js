@@ -5,6 +5,7 @@ import { skuKey } from './products.js';
 import { MAX_QTY, parseCount, quantityViolation, snapQty } from './quantities.js';
 
 const MAX_LINE_LENGTH = 400;
+const LINE_BREAK = /\r\n|[\n\r\u2028]/;
 const SKU_HEADING = /^(sku|(item|product|article)? ?code|item|product)\b/i;
 const QTY_HEADING = /\b(qty|quantity|pcs|pieces|packs|units)\b/i;
 // A minus that touches the number is its sign, not a separator.
@@ -99,7 +100,7 @@ export function readPastedOrder(
   { products, countIn = 'piece', offersOf = () => [], choices = {} },
 ) {
   const typed = pasted
-    .split(/\r\n|[\n\r\u2028]/)
+    .split(LINE_BREAK)
     .map((text, index) => ({ line: index + 1, text }))
     .filter(({ text }) => /[\p{L}\p{N}]/u.test(text));
   const heading = typed.length > 0 ? readHeading(typed[0].text) : null;
@@ -135,3 +136,10 @@ export function readPastedOrder(
   order.problems.sort((a, b) => a.line - b.line);
   return order;
 }
+
+/** The pasted text but for these lines. A heading stays, since the other lines are read by it. */
+export const withoutLines = (pasted, lineNumbers) =>
+  pasted
+    .split(LINE_BREAK)
+    .filter((_, index) => !lineNumbers.includes(index + 1))
+    .join('\n');

@@ -79,11 +79,14 @@ export const refundAll = (order) => ({
   refundPaise: order.paidPaise,
 });
 
+export const freeCreditPaise = ({ creditLimitPaise, outstandingPaise }) =>
+  Math.max(0, creditLimitPaise - outstandingPaise);
+
 /** Why an order of `totalPaise` cannot go on credit, or null. */
-export function creditProblem({ creditApproved, creditLimitPaise, outstandingPaise }, totalPaise) {
+export function creditProblem(account, totalPaise) {
   const refused = (message) => ({ code: 'credit_unavailable', message });
-  if (!creditApproved) return refused('Credit is not approved for this account.');
-  const freePaise = Math.max(0, creditLimitPaise - outstandingPaise);
+  if (!account.creditApproved) return refused('Credit is not approved for this account.');
+  const freePaise = freeCreditPaise(account);
   return totalPaise > freePaise
     ? refused(`This order is above your available credit of ${formatRupees(freePaise)}.`)
     : null;

@@ -3,6 +3,7 @@ import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { useMemo } from 'react';
 import { useSelector } from 'react-redux';
+import { OrderWatcher } from '../components/news/OrderWatcher';
 import { selectIsStaff, selectShop } from '../store/session';
 import { colors, layout } from '../styles/theme';
 import { linkingFor } from './links';
@@ -47,6 +48,7 @@ export function AppNavigator() {
       linking={linking}
       documentTitle={{ formatter: () => shopName }}
     >
+      <OrderWatcher />
       <Stack.Navigator screenOptions={STACK_OPTIONS}>
         <Stack.Screen name="Tabs" component={Tabs} />
         {stack.map(({ name, component }) => (

@@ -1,6 +1,7 @@
 import { combineReducers, configureStore } from '@reduxjs/toolkit';
 import { cartReducer } from './cart';
 import { catalogueReducer } from './catalogue';
+import { checkoutReducer } from './checkout';
 import { connectionReducer } from './connection';
 import { preferencesReducer } from './preferences';
 import { sectionsReducer } from './sections';
@@ -14,6 +15,7 @@ const combined = combineReducers({
   catalogue: catalogueReducer,
   sections: sectionsReducer,
   cart: cartReducer,
+  checkout: checkoutReducer,
   preferences: preferencesReducer,
   toast: toastReducer,
   [serverApi.reducerPath]: serverApi.reducer,

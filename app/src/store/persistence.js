@@ -10,7 +10,7 @@ import { sectionsReceived } from './sections';
 import { sessionRestored } from './session';
 import { showToast } from './toast';
 
-const accountKey = ({ shop, user }, name) => `account:${shop.id}:${user.id}:${name}`;
+export const accountKey = ({ shop, user }, name) => `account:${shop.id}:${user.id}:${name}`;
 
 const queuedProducts = ({ queue, products }) =>
   Object.fromEntries(

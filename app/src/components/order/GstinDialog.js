@@ -1,14 +1,12 @@
-import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
 import { gstinHint, gstinProblem, inputCreditWarning } from '#rules/gstin.js';
 import { gstin as gstinInput } from '#rules/inputs.js';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useCorrectGstinMutation } from '../../store/ordersApi';
-import { Dialog } from '../Dialog';
 import { INPUTS } from '../form/Field';
+import { FormDialog } from '../form/FormDialog';
 import { FormField } from '../form/FormField';
-import { DiscardDialog } from '../form/LeaveGuard';
 import { Notice } from '../Notice';
 
 const schema = z.object({ gstin: gstinInput });
@@ -16,17 +14,16 @@ const schema = z.object({ gstin: gstinInput });
 /** Corrects the GSTIN of an order that has not shipped, for its buyer or for staff. */
 export function GstinDialog({ order, onClose }) {
   const [correctGstin] = useCorrectGstinMutation();
-  const [leaving, setLeaving] = useState(false);
   const form = useSchemaForm(schema, { gstin: order.gstinOnInvoice ?? '' });
   const gstin = useWatch({ control: form.control, name: 'gstin' });
   const save = form.submit((values) => correctGstin({ orderId: order.id, ...values }), onClose);
-  if (leaving) return <DiscardDialog onKeep={() => setLeaving(false)} onDiscard={onClose} />;
   return (
-    <Dialog
+    <FormDialog
+      form={form}
       title="Correct the GSTIN"
       message="It can be changed until the order ships."
-      onClose={form.unsaved ? () => setLeaving(true) : onClose}
-      actions={[{ title: 'Save GSTIN', busy: form.busy, onPress: save }]}
+      action={{ title: 'Save GSTIN', onPress: save }}
+      onClose={onClose}
     >
       <FormField
         form={form}
@@ -41,7 +38,6 @@ export function GstinDialog({ order, onClose }) {
         tone="warning"
         message={!gstinProblem(gstin) && inputCreditWarning(gstin, order.addressSnapshot.state)}
       />
-      <Notice tone="danger" message={form.failure} />
-    </Dialog>
+    </FormDialog>
   );
 }

@@ -33,11 +33,12 @@ function Goods({ lines, remarks = [] }) {
 }
 
 /**
- * The lines of an order or a priced cart, by product, a part at a time. `remarks`, each
+ * The lines of an order or a priced cart, by product, a part at a time unless `showAll`.
+ * `remarks`, each
  * `{ productId, code, message, tone? }`, show on their products, which are put first.
  */
-export function OrderLines({ lines, remarks = [] }) {
-  const [limit, setLimit] = useState(FIRST_SHOWN);
+export function OrderLines({ lines, remarks = [], showAll }) {
+  const [limit, setLimit] = useState(showAll ? Infinity : FIRST_SHOWN);
   const products = useMemo(() => [...groupBy(lines, (line) => line.productId)], [lines]);
   const remarksOf = groupBy(remarks, (remark) => remark.productId);
   const marked = products.filter(([productId]) => remarksOf.has(productId));

@@ -13,7 +13,7 @@ import { selectCartCount } from '../../store/cartSelectors';
 import { flushCart } from '../../store/cartSync';
 import { countOf } from '../../utils/text';
 
-function NothingInCart() {
+export function NothingInCart() {
   const dispatch = useDispatch();
   const go = useGo();
   const loaded = useSelector((state) => state.cart.loaded);
@@ -39,6 +39,7 @@ function NothingInCart() {
 
 function Cart() {
   const dispatch = useDispatch();
+  const go = useGo();
   const count = useSelector(selectCartCount);
   const [asking, setAsking] = useState(false);
   const close = () => setAsking(false);
@@ -51,9 +52,12 @@ function Cart() {
       title="Cart"
       subtitle={count > 0 && countOf(count, 'item')}
       actions={
-        count > 0 && (
-          <Button title="Empty cart" kind="plain" compact onPress={() => setAsking(true)} />
-        )
+        <>
+          <Button title="Paste order" kind="plain" compact onPress={() => go.to('PasteOrder')} />
+          {count > 0 && (
+            <Button title="Empty cart" kind="plain" compact onPress={() => setAsking(true)} />
+          )}
+        </>
       }
     >
       {count > 0 ? (

@@ -1,0 +1,57 @@
+import { useCallback, useEffect } from 'react';
+import { useDispatch, useSelector } from 'react-redux';
+import { formatRupees } from '#rules/money.js';
+import { useGo } from '../../hooks/useGo';
+import { useOnline } from '../../hooks/useOnline';
+import { selectCartVersion } from '../../store/cartSelectors';
+import { checkoutUpdated, selectCheckout } from '../../store/checkout';
+import { findLostOrder } from '../../store/placeOrder';
+import { Dialog } from '../Dialog';
+import { OrderNews } from './OrderNews';
+
+/** Shows the buyer each order that they placed, wherever they are by the time that is known. */
+function PlacedOrder() {
+  const dispatch = useDispatch();
+  const go = useGo();
+  const online = useOnline();
+  const cartVersion = useSelector(selectCartVersion);
+  const { placing, placed, late } = useSelector(selectCheckout);
+  const dismiss = useCallback(() => dispatch(checkoutUpdated({ placed: null })), [dispatch]);
+  const show = useCallback(() => {
+    go.tab('Orders');
+    go.to('OrderConfirmation', { orderId: placed.id });
+    dismiss();
+  }, [go, placed, dismiss]);
+
+  useEffect(() => {
+    if (online && !placing && !placed) dispatch(findLostOrder());
+  }, [dispatch, online, placing, placed, cartVersion]);
+  useEffect(() => {
+    if (placed && !late) show();
+  }, [placed, late, show]);
+
+  if (!placed || !late) return null;
+  return (
+    <Dialog
+      title="Your order went through"
+      message={`The shop's reply did not reach you, but order ${placed.number} for ${formatRupees(placed.totalPaise)} was placed. There is no need to order it again.`}
+      onClose={dismiss}
+      actions={[{ title: 'View order', onPress: show }]}
+    />
+  );
+}
+
+/** Stands beside the navigator for as long as an account is signed in. */
+export function OrderWatcher() {
+  const go = useGo();
+  const open = useCallback(
+    (orderId) => (orderId ? go.to('Order', { orderId }) : go.tab('Orders')),
+    [go],
+  );
+  return (
+    <>
+      <OrderNews onOpen={open} />
+      <PlacedOrder />
+    </>
+  );
+}

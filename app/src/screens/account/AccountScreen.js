@@ -1,0 +1,103 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
+import { useDispatch, useSelector } from 'react-redux';
+import { formatRupees } from '#rules/money.js';
+import { freeCreditPaise } from '#rules/payments.js';
+import { Dialog } from '../../components/Dialog';
+import { Divider, LinkRow, ValueRow } from '../../components/Rows';
+import { Page, Screen } from '../../components/Screen';
+import { Section } from '../../components/Section';
+import { Text } from '../../components/Text';
+import { useGo } from '../../hooks/useGo';
+import { usePullToRefresh } from '../../hooks/usePullToRefresh';
+import { useSignOut } from '../../hooks/useSignOut';
+import { refreshAccount } from '../../store/account';
+import { selectProfile, selectUser } from '../../store/session';
+import { NotificationSettings } from './NotificationSettings';
+
+function Credit({ profile }) {
+  const { creditApproved, creditLimitPaise, outstandingPaise } = profile;
+  return (
+    <Section title="Credit">
+      {creditApproved ? (
+        <ValueRow label="Credit limit" value={formatRupees(creditLimitPaise)} />
+      ) : (
+        <Text tone="muted">Credit is not approved for this account. Ask the shop about it.</Text>
+      )}
+      {(creditApproved || outstandingPaise > 0) && (
+        <ValueRow label="Outstanding" value={formatRupees(outstandingPaise)} />
+      )}
+      {creditApproved && (
+        <ValueRow label="Available" value={formatRupees(freeCreditPaise(profile))} tone="success" />
+      )}
+    </Section>
+  );
+}
+
+function SignOutDialog({ onClose }) {
+  const signOut = useSignOut();
+  const [busy, setBusy] = useState(false);
+  function confirm() {
+    setBusy(true);
+    signOut();
+  }
+  return (
+    <Dialog
+      title="Sign out?"
+      message="Your cart and orders will be here when you sign in again."
+      onClose={onClose}
+      actions={[
+        { title: 'Stay', onPress: onClose },
+        { title: 'Yes, sign out', kind: 'danger', busy, onPress: confirm },
+      ]}
+    />
+  );
+}
+
+export default function AccountScreen() {
+  const dispatch = useDispatch();
+  const go = useGo();
+  const pull = usePullToRefresh();
+  const email = useSelector((state) => selectUser(state)?.email);
+  const profile = useSelector(selectProfile);
+  const [leaving, setLeaving] = useState(false);
+  useFocusEffect(
+    useCallback(() => {
+      dispatch(refreshAccount());
+    }, [dispatch]),
+  );
+  return (
+    <Screen title="Account" subtitle={email}>
+      <Page pull={pull}>
+        <Section title={profile?.businessName ?? 'Your business'}>
+          <LinkRow
+            icon="business-outline"
+            title="Business profile"
+            detail={
+              profile ? `${profile.gstin ?? 'No GSTIN'} · ${profile.state}` : 'Needed to order'
+            }
+            onPress={() => go.to('BusinessProfile')}
+          />
+          <Divider />
+          <LinkRow
+            icon="location-outline"
+            title="Addresses"
+            detail="Where your orders are delivered"
+            onPress={() => go.to('Addresses')}
+          />
+        </Section>
+        {profile && <Credit profile={profile} />}
+        <NotificationSettings />
+        <Section>
+          <LinkRow
+            icon="log-out-outline"
+            title="Sign out"
+            tone="danger"
+            onPress={() => setLeaving(true)}
+          />
+        </Section>
+      </Page>
+      {leaving && <SignOutDialog onClose={() => setLeaving(false)} />}
+    </Screen>
+  );
+}

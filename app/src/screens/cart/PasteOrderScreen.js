@@ -1,0 +1,119 @@
+import { useDeferredValue, useMemo, useState } from 'react';
+import { View } from 'react-native';
+import { useDispatch, useSelector } from 'react-redux';
+import { MAX_CART_LINES } from '#rules/cart.js';
+import { readPastedOrder, withoutLines } from '#rules/pasted-order.js';
+import { AwaitCatalogue } from '../../components/BrowseScreen';
+import { Button } from '../../components/Button';
+import { Field } from '../../components/form/Field';
+import { LeaveGuard } from '../../components/form/LeaveGuard';
+import { Notice } from '../../components/Notice';
+import { Pill } from '../../components/Pill';
+import { MissingBrandsNotice } from '../../components/product/MissingBrandsNotice';
+import { Footer, Page, Screen } from '../../components/Screen';
+import { Section } from '../../components/Section';
+import { Text } from '../../components/Text';
+import { useFreshCatalogue } from '../../hooks/useFreshCatalogue';
+import { useGo } from '../../hooks/useGo';
+import { useToast } from '../../hooks/useToast';
+import { haptics } from '../../services/haptics';
+import { setQuantities } from '../../store/cartActions';
+import { selectCatalogueReady, selectProducts } from '../../store/catalogue';
+import { selectOffersOf } from '../../store/sections';
+import { layout } from '../../styles/theme';
+import { countOf } from '../../utils/text';
+import { PastedLines } from './PastedLines';
+
+function PasteOrder() {
+  const dispatch = useDispatch();
+  const go = useGo();
+  const toast = useToast();
+  const products = useSelector(selectProducts);
+  const offersOf = useSelector(selectOffersOf);
+  const [text, setText] = useState('');
+  const [countIn, setCountIn] = useState('piece');
+  const [choices, setChoices] = useState({});
+  const [addedCount, setAddedCount] = useState(0);
+  const read = useDeferredValue(text);
+  const order = useMemo(
+    () => readPastedOrder(read, { products, countIn, offersOf, choices }),
+    [read, products, countIn, offersOf, choices],
+  );
+  const leftCount = order.problems.length + order.ambiguous.length;
+  const finished = addedCount > 0 && text === '';
+
+  function add() {
+    if (!dispatch(setQuantities(order.lines))) return;
+    haptics.success();
+    toast(`${countOf(order.lines.length, 'item')} added to your cart`, 'success');
+    setAddedCount(addedCount + order.lines.length);
+    const added = order.lines.flatMap((line) => line.lineNumbers);
+    setText(leftCount > 0 ? withoutLines(text, added) : '');
+  }
+
+  return (
+    <>
+      <LeaveGuard when={text.trim() !== ''} />
+      <MissingBrandsNotice />
+      <Page>
+        <Notice
+          tone="success"
+          message={
+            addedCount > 0 &&
+            `Added ${countOf(addedCount, 'item')} to your cart.${leftCount > 0 ? ' The lines in the box were not added.' : ''}`
+          }
+        />
+        <Section>
+          <Field
+            label="SKUs and quantities"
+            hint={`One product a line, up to ${MAX_CART_LINES}. Type them, or paste columns from a spreadsheet.`}
+            placeholder={products
+              .slice(0, 2)
+              .map(({ sku, minOrderQty }) => `${sku} ${minOrderQty}`)
+              .join('\n')}
+            multiline
+            rows={7}
+            autoCapitalize="characters"
+            autoCorrect={false}
+            value={text}
+            onChange={setText}
+          />
+          <View style={layout.wrap}>
+            <Text variant="label">Quantities count</Text>
+            <Pill
+              label="Pieces"
+              selected={countIn === 'piece'}
+              onPress={() => setCountIn('piece')}
+            />
+            <Pill label="Packs" selected={countIn === 'pack'} onPress={() => setCountIn('pack')} />
+          </View>
+        </Section>
+        <PastedLines
+          order={order}
+          onChoose={(sku, productId) => setChoices({ ...choices, [sku]: productId })}
+        />
+      </Page>
+      <Footer>
+        {finished ? (
+          <Button title="View cart" onPress={() => go.tab('Cart')} />
+        ) : (
+          <Button
+            title={
+              order.lines.length > 0
+                ? `Add ${countOf(order.lines.length, 'item')} to cart`
+                : 'Add to cart'
+            }
+            disabled={order.lines.length === 0 || read !== text}
+            onPress={add}
+          />
+        )}
+      </Footer>
+    </>
+  );
+}
+
+export default function PasteOrderScreen() {
+  const ready = useSelector(selectCatalogueReady);
+  useFreshCatalogue();
+  return <Screen title="Paste an order">{ready ? <PasteOrder /> : <AwaitCatalogue />}</Screen>;
+}

@@ -1,0 +1,57 @@
+// Local notifications on a phone. The library is loaded on first use, and a failure only costs the notification.
+import { Platform } from 'react-native';
+
+const CHANNEL = 'orders';
+
+let library;
+
+async function prepare() {
+  const Notifications = await import('expo-notifications');
+  Notifications.setNotificationHandler({
+    handleNotification: async () => ({
+      shouldShowBanner: true,
+      shouldShowList: true,
+      shouldPlaySound: false,
+      shouldSetBadge: false,
+    }),
+  });
+  if (Platform.OS === 'android') {
+    await Notifications.setNotificationChannelAsync(CHANNEL, {
+      name: 'Orders and payments',
+      importance: Notifications.AndroidImportance.HIGH,
+    });
+  }
+  return Notifications;
+}
+
+const withLibrary = (act) => (library ??= prepare()).then(act).catch(() => null);
+
+/** Asks for permission, if the system still allows that. Resolves to whether it is given. */
+export const allowNotifications = () =>
+  withLibrary(async (Notifications) => (await Notifications.requestPermissionsAsync()).granted);
+
+/** A later notification about the same order replaces the earlier one. */
+export async function showNotification({ title, message, orderId }) {
+  if (!(await allowNotifications())) return;
+  await withLibrary((Notifications) =>
+    Notifications.scheduleNotificationAsync({
+      identifier: orderId ?? CHANNEL,
+      content: { title, body: message, data: { orderId } },
+      trigger: Platform.OS === 'android' ? { channelId: CHANNEL } : null,
+    }),
+  );
+}
+
+/** Calls `handler(orderId)` for each tap, also one that launched the app. Returns how to stop. */
+export function onNotificationTap(handler) {
+  const listening = withLibrary((Notifications) => {
+    function handle(response) {
+      Notifications.clearLastNotificationResponse();
+      handler(response.notification.request.content.data?.orderId);
+    }
+    const launching = Notifications.getLastNotificationResponse();
+    if (launching) handle(launching);
+    return Notifications.addNotificationResponseReceivedListener(handle);
+  });
+  return () => listening.then((subscription) => subscription?.remove());
+}
