@@ -20,7 +20,7 @@ const NEVER_LOADED = {
 // Screens that are out of view stay mounted, and must not pay for each change to the cart.
 const WhileInView = ({ children }) => (useIsFocused() ? children : null);
 
-function AwaitCatalogue() {
+export function AwaitCatalogue() {
   const dispatch = useDispatch();
   const error = useSelector((state) =>
     selectOnline(state) ? selectCatalogueError(state) : NEVER_LOADED,

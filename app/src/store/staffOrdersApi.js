@@ -3,7 +3,11 @@ import { pagedQuery, serverApi } from './serverApi';
 // A refused move can change the order too, as when a GST rate has moved, so both outcomes refetch.
 const orderAction = (build, action) =>
   build.mutation({
-    query: ({ id, ...body }) => ({ url: `/staff/orders/${id}/${action}`, method: 'POST', body }),
+    query: ({ orderId, ...body }) => ({
+      url: `/staff/orders/${orderId}/${action}`,
+      method: 'POST',
+      body,
+    }),
     invalidatesTags: ['Order', 'Buyer'],
   });
 

@@ -1,0 +1,23 @@
+import { formatRupees } from '#rules/money.js';
+import { Notice } from '../../../components/Notice';
+import { ValueRow } from '../../../components/Rows';
+
+export function CreditFigures({ buyer, outstandingLabel = 'Outstanding' }) {
+  const { creditApproved, creditLimitPaise, outstandingPaise } = buyer;
+  const overPaise = outstandingPaise - creditLimitPaise;
+  return (
+    <>
+      <ValueRow
+        label="Credit limit"
+        value={creditApproved ? formatRupees(creditLimitPaise) : 'Not approved'}
+      />
+      <ValueRow label={outstandingLabel} value={formatRupees(outstandingPaise)} />
+      <Notice
+        tone="warning"
+        message={
+          creditApproved && overPaise > 0 && `That is ${formatRupees(overPaise)} over the limit.`
+        }
+      />
+    </>
+  );
+}

@@ -1,0 +1,102 @@
+import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useSelector } from 'react-redux';
+import { AwaitCatalogue } from '../../../components/BrowseScreen';
+import { FormField } from '../../../components/form/FormField';
+import { LeaveGuard } from '../../../components/form/LeaveGuard';
+import { SaveBar } from '../../../components/form/SaveBar';
+import { Footer, Page, Screen } from '../../../components/Screen';
+import { QueryView, Skeleton } from '../../../components/States';
+import { useFreshCatalogue } from '../../../hooks/useFreshCatalogue';
+import { useGo } from '../../../hooks/useGo';
+import { useSchemaForm } from '../../../hooks/useSchemaForm';
+import { useToast } from '../../../hooks/useToast';
+import { serverNow } from '../../../services/clock';
+import { selectCatalogueReady } from '../../../store/catalogue';
+import { useSaveSectionMutation, useStaffSectionQuery } from '../../../store/staffSectionsApi';
+import { copyOf, draftOf, draftSchema, newDraft, sectionOf } from './draft';
+import { DraftProducts } from './DraftProducts';
+import { DraftTerms } from './DraftTerms';
+import { GiveawaySummary } from './GiveawaySummary';
+import { useSectionOutlook } from './useSectionOutlook';
+
+/** `saved` is the section being edited, if it exists already. */
+function Editor({ startingDraft, saved }) {
+  const go = useGo();
+  const toast = useToast();
+  const [saveSection] = useSaveSectionMutation();
+  const form = useSchemaForm(draftSchema, useState(startingDraft)[0]);
+  const draft = useWatch({ control: form.control });
+  const { productOf, most, warnings } = useSectionOutlook(
+    { ...sectionOf(draft), id: saved?.id },
+    saved?.results.packsTaken,
+  );
+  const save = form.submit(
+    (section) => saveSection({ ...section, id: saved?.id }),
+    ({ id }) => {
+      toast('Section saved', 'success');
+      if (saved) go.back();
+      else go.replace('StaffSection', { sectionId: id });
+    },
+  );
+  const start = Date.parse(draft.startsAt) <= serverNow() ? 'Save and start now' : 'Schedule';
+
+  return (
+    <>
+      <LeaveGuard when={form.unsaved} />
+      <Page>
+        <DraftTerms form={form} draft={draft} saved={saved} />
+        <FormField
+          form={form}
+          name="items"
+          as={DraftProducts}
+          draft={draft}
+          warnings={warnings}
+          productOf={productOf}
+        />
+      </Page>
+      <Footer>
+        <GiveawaySummary most={most} warnings={warnings} running={saved?.results.orders > 0} />
+        <SaveBar form={form} title={saved ? 'Save changes' : start} onPress={save} />
+      </Footer>
+    </>
+  );
+}
+
+function EditorOf({ sectionId, copy }) {
+  const query = useStaffSectionQuery(sectionId);
+  // A form filled from the cache would put back what a colleague has changed since.
+  const [openedAt] = useState(Date.now);
+  if (query.fulfilledTimeStamp < openedAt && !query.error) return <Skeleton />;
+  return (
+    <QueryView query={query}>
+      {(section) =>
+        copy ? (
+          <Editor startingDraft={() => copyOf(section)} />
+        ) : (
+          <Editor startingDraft={() => draftOf(section)} saved={section} />
+        )
+      }
+    </QueryView>
+  );
+}
+
+/** Edits the section `sectionId`, starts from a copy of `copyOf`, or with neither starts afresh. */
+export default function SectionEditorScreen({ route: { params = {} } }) {
+  const ready = useSelector(selectCatalogueReady);
+  useFreshCatalogue();
+  const sourceId = params.sectionId ?? params.copyOf;
+  const editor = sourceId ? (
+    <EditorOf sectionId={sourceId} copy={!params.sectionId} />
+  ) : (
+    <Editor startingDraft={newDraft} />
+  );
+  return (
+    <Screen
+      title={params.sectionId ? 'Edit section' : 'New section'}
+      subtitle={params.sectionId && 'Orders already placed keep their prices'}
+    >
+      {ready ? editor : <AwaitCatalogue />}
+    </Screen>
+  );
+}

@@ -1,0 +1,67 @@
+import { StyleSheet, View } from 'react-native';
+import { formatCount, formatRupeesShort } from '#rules/money.js';
+import { ProgressBar } from '../../../components/ProgressBar';
+import { Section } from '../../../components/Section';
+import { Text } from '../../../components/Text';
+import { layout, space, toneColor } from '../../../styles/theme';
+import { offerTone } from '../../../utils/prices';
+import { Tags } from '../RecordCard';
+import { nameOf, warningTags } from './labels';
+import { ShownInParts } from './ShownInParts';
+
+export const packsClaimed = (section, id) => section.results.packsTaken[id] ?? 0;
+
+/** Infinity where no packs are set aside. */
+export const packsLeft = (section, id) =>
+  Math.max(0, (section.allocationPacks[id] ?? Infinity) - packsClaimed(section, id));
+
+function ProductResult({ section, id, product, warnings }) {
+  const claimed = packsClaimed(section, id);
+  const left = packsLeft(section, id);
+  const usually = product ? `, usually ${formatRupeesShort(product.unitPricePaise)}` : '';
+  return (
+    <View testID={`result-${id}`} style={styles.product}>
+      <Text variant="label">{nameOf(product)}</Text>
+      <View style={layout.spread}>
+        <Text variant="small" tone="muted" style={layout.fill}>
+          {formatRupeesShort(section.offerPricePaise[id]) + usually}
+        </Text>
+        <Text variant="small">
+          {`${formatCount(claimed)} claimed${left === Infinity ? '' : ` · ${formatCount(left)} left`}`}
+        </Text>
+      </View>
+      {left !== Infinity && (
+        <ProgressBar
+          fraction={left ? claimed / (claimed + left) : 1}
+          color={toneColor(offerTone(section.kind))}
+        />
+      )}
+      <Tags tags={warningTags(warnings)} />
+    </View>
+  );
+}
+
+/** A section's products with their packs claimed and left, the most claimed first. */
+export function SectionProducts({ section, productOf, warnings }) {
+  const ids = [...section.productIds].sort(
+    (a, b) => packsClaimed(section, b) - packsClaimed(section, a),
+  );
+  return (
+    <Section title={`Products (${formatCount(ids.length)})`}>
+      <ShownInParts
+        items={ids}
+        keyOf={String}
+        renderItem={(id) => (
+          <ProductResult
+            section={section}
+            id={id}
+            product={productOf(id)}
+            warnings={warnings?.get(id) ?? []}
+          />
+        )}
+      />
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({ product: { gap: space.xs } });

@@ -1,0 +1,48 @@
+import { nextStatus } from '#rules/orders.js';
+import { Button } from '../../../components/Button';
+import { Notice } from '../../../components/Notice';
+import { InvoiceButton } from '../../../components/order/InvoiceButton';
+import { Footer } from '../../../components/Screen';
+import { useToast } from '../../../hooks/useToast';
+import { haptics } from '../../../services/haptics';
+import { useAdvanceOrderMutation } from '../../../store/staffOrdersApi';
+
+const TITLES = {
+  confirmed: 'Approve credit',
+  packed: 'Mark packed',
+  shipped: 'Mark shipped',
+  delivered: 'Mark delivered',
+};
+
+/** The footer that moves an order on. `open(name)` opens the dialog for a step that needs typing. */
+export function NextStep({ order, open }) {
+  const toast = useToast();
+  const [advanceOrder, { isLoading, error }] = useAdvanceOrderMutation();
+  const to = nextStatus(order);
+  if (order.status === 'cancelled') return null;
+
+  async function advance() {
+    const { data } = await advanceOrder({ orderId: order.id, to });
+    if (!data) return haptics.warning();
+    haptics.success();
+    return toast(`${order.number} is ${to}`, 'success');
+  }
+  const step =
+    to === 'confirmed' && order.paymentMethod === 'online'
+      ? { title: 'Record payment', onPress: () => open('payment') }
+      : { title: TITLES[to], onPress: to === 'shipped' ? () => open('ship') : advance };
+
+  return (
+    <Footer>
+      <Notice tone="danger" message={error?.message} />
+      <InvoiceButton
+        order={order}
+        title="Open invoice"
+        kind={order.status === 'shipped' ? 'primary' : 'secondary'}
+      />
+      {to && (
+        <Button {...step} kind={to === 'delivered' ? 'secondary' : 'primary'} busy={isLoading} />
+      )}
+    </Footer>
+  );
+}
