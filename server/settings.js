@@ -3,8 +3,13 @@ import { z } from 'zod';
 import { gstinState } from '#rules/gstin.js';
 import { gstin, text, webAddress } from '#rules/inputs.js';
 
-const number = (fallback, min, max = Number.MAX_SAFE_INTEGER) =>
-  z.coerce.number('must be a number').int().min(min).max(max).default(fallback);
+const number = (fallback, min, max = 1e12) =>
+  z.coerce
+    .number(`must be a whole number from ${min} to ${max}`)
+    .int()
+    .min(min)
+    .max(max)
+    .default(fallback);
 const list = (item) =>
   z
     .string()
