@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
+import { formatDateTime } from '#rules/time.js';
 import { selectSectionProducts } from '../../store/claims';
 import { layout, space } from '../../styles/theme';
 import { countOf } from '../../utils/text';
@@ -15,7 +16,12 @@ const PICTURES = 5;
 export function UpcomingSection({ section, onPress }) {
   const products = useSelector((state) => selectSectionProducts(state, section));
   return (
-    <Touchable role="link" onPress={onPress} style={[layout.card, styles.card]}>
+    <Touchable
+      role="link"
+      label={`Coming soon: ${section.title}, from ${formatDateTime(section.startsAt)}`}
+      onPress={onPress}
+      style={[layout.card, styles.card]}
+    >
       <View style={layout.spread}>
         <View style={layout.fill}>
           <Text variant="heading">Coming soon: {section.title}</Text>

@@ -17,6 +17,6 @@ export function termsOf({ maxQtyPerOrder, maxPacksPerBuyer }) {
     maxQtyPerOrder && `${formatPacks(maxQtyPerOrder)} per order`,
     maxPacksPerBuyer && `${formatPacks(maxPacksPerBuyer)} per buyer`,
   ].filter(Boolean);
-  const limit = limits.length > 0 ? `, limited for each product to ${limits.join(' and ')}` : '';
-  return `Every piece is ₹1 + GST${limit}.`;
+  const limit = limits.length > 0 ? `, up to ${limits.join(' and ')} of each product` : '';
+  return `Pay ₹1 + GST for every piece${limit}.`;
 }

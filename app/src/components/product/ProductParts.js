@@ -69,10 +69,10 @@ export function Terms({ product, offers }) {
 }
 
 /** The name without its brand in front, which leaves room for the size and colour at its end. */
-export function ShortName({ product: { name, brandId }, style }) {
+export function ShortName({ product: { name, brandId }, ...props }) {
   const prefix = useSelector((state) => `${selectBrand(state, brandId)?.name} `);
   return (
-    <Text variant="label" numberOfLines={3} style={style}>
+    <Text variant="label" numberOfLines={3} {...props}>
       {name.startsWith(prefix) ? name.slice(prefix.length) : name}
     </Text>
   );

@@ -1,5 +1,7 @@
 import { StyleSheet, View } from 'react-native';
+import { atOneRupee } from '#rules/claims.js';
 import { formatCount, formatRupees, sumOf } from '#rules/money.js';
+import { priceParts } from '#rules/offers.js';
 import { formatParts, formatQty, nextSlab } from '#rules/quantities.js';
 import { slabFor } from '#rules/products.js';
 import { space } from '../../styles/theme';
@@ -9,7 +11,8 @@ import { Text } from '../Text';
 /** "Add 20 more to pay ₹7.00 each", when a cheaper slab is in stock. */
 export function NextSlabHint({ product, qty, offers }) {
   const next = nextSlab(product, qty, offers);
-  if (!next) return null;
+  // To someone paying ₹1 for every piece, no slab is a better price.
+  if (!next || (qty > 0 && priceParts(product, qty, offers).every(atOneRupee))) return null;
   return (
     <Text variant="caption" tone="success">
       Add {formatCount(next.addQty)} more to pay {formatRupees(next.unitPricePaise)} each

@@ -1,23 +1,25 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
+import { formatRupeesShort } from '#rules/money.js';
 import { Picture } from '../../components/Picture';
-import { Price } from '../../components/product/ProductParts';
+import { ShortName } from '../../components/product/ProductParts';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { selectOffers } from '../../store/sections';
 import { layout, space } from '../../styles/theme';
-import { packLabel } from '../../utils/prices';
+import { offerTone, shownPrice } from '../../utils/prices';
 
 const PICTURE_HEIGHT = 72;
-const TEXT_HEIGHT = 72;
+const TEXT_HEIGHT = 70;
 
 /** Known before anything is measured, so that the carousel takes the first page's place exactly. */
 export const pageHeight = (fontScale) =>
-  PICTURE_HEIGHT + 3 * space.sm + Math.ceil(TEXT_HEIGHT * Math.min(fontScale, 1.6));
+  PICTURE_HEIGHT + space.lg + space.xs + Math.ceil(TEXT_HEIGHT * Math.min(fontScale, 1.6));
 
 function Tile({ product, onPress, inView }) {
   const offers = useSelector((state) => selectOffers(state, product.id));
+  const usual = formatRupeesShort(product.unitPricePaise);
   return (
     <Touchable
       role="link"
@@ -26,14 +28,14 @@ function Tile({ product, onPress, inView }) {
       style={[layout.card, styles.tile]}
     >
       <Picture url={product.images[0]} style={styles.picture} />
-      <Text variant="caption" numberOfLines={2} style={layout.fill}>
-        {product.name}
-      </Text>
-      <View style={styles.price}>
-        <Price product={product} offers={offers} variant="label" />
+      <View style={layout.fill}>
+        <ShortName product={product} variant="caption" numberOfLines={2} />
       </View>
-      <Text variant="caption" tone="muted" numberOfLines={1}>
-        {packLabel(product)}
+      <Text variant="heading" tone={offerTone(offers[0]?.kind)} numberOfLines={1}>
+        {formatRupeesShort(shownPrice(product, offers))}
+      </Text>
+      <Text variant="caption" tone="muted" struck numberOfLines={1} aria-label={`usually ${usual}`}>
+        {usual}
       </Text>
     </Touchable>
   );
@@ -56,5 +58,4 @@ const styles = StyleSheet.create({
   page: { flex: 1, flexDirection: 'row', paddingHorizontal: space.sm },
   tile: { flex: 1, marginHorizontal: space.xs, padding: 6, overflow: 'hidden' },
   picture: { height: PICTURE_HEIGHT, marginBottom: space.xs },
-  price: { marginTop: 2 },
 });

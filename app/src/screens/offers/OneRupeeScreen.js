@@ -1,7 +1,7 @@
 import { useCallback } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
-import { formatDateTime } from '#rules/time.js';
+import { formatDate } from '#rules/time.js';
 import { BrowseScreen } from '../../components/BrowseScreen';
 import { Notice } from '../../components/Notice';
 import { UpcomingSection } from '../../components/offer/UpcomingSection';
@@ -31,6 +31,7 @@ const FRESH_MS = 10_000;
 const NONE_LIVE = 'No ₹1 offers right now';
 const NEVER_LOADED = { code: 'offline', message: 'Connect once to load the offers.' };
 
+const dayAndMonth = (time) => formatDate(time).replace(/ \d+$/, '');
 const idOf = (product) => product.id;
 // Everything here costs ₹1, so prices are sorted and filtered by what they usually are.
 const usualPrice = (product) => product.unitPricePaise;
@@ -74,7 +75,7 @@ function Claims({ section, phase, live, upcoming, onChoose }) {
   );
   const pills = [
     ...live.map(({ id, title }) => ({ key: id, label: live.length > 1 ? title : 'Live now' })),
-    ...upcoming.map(({ id, startsAt }) => ({ key: id, label: `From ${formatDateTime(startsAt)}` })),
+    ...upcoming.map(({ id, startsAt }) => ({ key: id, label: `From ${dayAndMonth(startsAt)}` })),
   ];
   const header =
     phase === 'ended' ? (

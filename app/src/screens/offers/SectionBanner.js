@@ -16,19 +16,26 @@ export function SectionBanner({ section, upcoming, children }) {
           {upcoming ? 'This page opens by itself when it starts.' : SECURED_WHEN_ORDERED}
         </Text>
       </View>
-      <Countdown section={section} upcoming={upcoming} inverse />
-      {children}
+      <View style={styles.clock}>
+        <Countdown section={section} upcoming={upcoming} inverse />
+        {children}
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   banner: {
-    gap: space.md,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    rowGap: space.md,
+    columnGap: space.xxl,
     margin: space.xs,
     padding: space.lg,
     borderRadius: radius.lg,
     backgroundColor: tones.rupee.text,
   },
-  terms: { gap: space.xs },
+  terms: { flex: 1, minWidth: 240, gap: space.xs },
+  clock: { flex: 1, minWidth: 240, gap: space.md },
 });

@@ -1,0 +1,309 @@
+import assert from 'node:assert/strict';
+import { afterEach, test } from 'node:test';
+import { DAY, formatDateTime, HOUR, iso } from '#rules/time.js';
+import { readPageTexts } from '../server/pdf/read-text.js';
+import { startBrowserShop } from './support/harness.js';
+import { addRupeePen, endSections, letTimePass, wordsIn } from './support/offers.js';
+
+const { shop, openApp } = await startBrowserShop();
+const register = await shop.addProduct({ name: 'Long Register', unitPricePaise: 500_00 });
+
+afterEach(() => endSections(shop));
+
+const cardOf = (app, product) => app.within(`product-${product.id}`);
+const claim = (app, product) => app.button(`Claim ${product.name}`).click();
+
+async function openSection(buyer, options) {
+  const app = await openApp({
+    as: buyer ?? (await shop.addBuyer()),
+    link: 'one-rupee',
+    ...options,
+  });
+  await app.see('prices before GST');
+  return app;
+}
+
+test('from Home to an invoice with both price lines, and a reorder at the usual price', async () => {
+  const pen = await addRupeePen(shop, 'Journey Pen');
+  await shop.addSection([pen], { maxPacksPerBuyer: 1, allocationPacks: { [pen.id]: 5 } });
+  const buyer = await shop.addBuyer();
+  await buyer.fill([[register, 2]]);
+  const app = await openApp({ as: buyer });
+  await app.button('See all of Test offer').click();
+  await claim(app, pen);
+  await app.button('View cart').click();
+  await app.setQty(pen, 50);
+  const bothLines = /10 × ₹1\.00 ₹1 ₹10\.00 40 × ₹8\.50 ₹340\.00/;
+  await app.see('40 × ₹8.50');
+  assert.match(await wordsIn(app.within(`cart-line-${pen.id}`)), bothLines);
+
+  await app.button('Checkout').click();
+  await app.button('Place order').click();
+  await app.heading('Order placed').waitFor();
+  const [order] = (await buyer.get('/orders')).items;
+  // 18% on ₹1,350 of goods, and ₹150 for delivery.
+  assert.equal(order.totalPaise, 1743_00);
+  await shop.advance(order, 'shipped');
+  await app.button('View order').click();
+  const { pdfUrl } = await buyer.get(`/invoices/${order.id}`);
+  const asked = app.context.waitForEvent('request', (call) =>
+    call.url().startsWith(pdfUrl.split('?')[0]),
+  );
+  await app.button('Download invoice').click();
+  const pdf = await (await fetch((await asked).url())).arrayBuffer();
+  const invoice = (await readPageTexts(new Uint8Array(pdf))).join(' ').replace(/\s+/g, ' ');
+  assert.match(invoice, /Journey Pen.* 10 PCS 1\.00 10\.00 .*Journey Pen.* 40 PCS 8\.50 340\.00 /);
+  assert.match(await wordsIn(app.within(`order-line-${pen.id}`)), bothLines);
+
+  await endSections(shop);
+  await app.button('Reorder').click();
+  await app.heading('Changed since this order').waitFor();
+  await app.button('View cart').last().click();
+  await app.within(`cart-line-${pen.id}`).see('50 × ₹8.50');
+});
+
+test('one tap claims a pack and another gives it back', async () => {
+  const pen = await addRupeePen(shop, 'Glide Pen');
+  const plenty = await addRupeePen(shop, 'Plenty Pen');
+  await shop.addSection([pen, plenty], { maxPacksPerBuyer: 2, allocationPacks: { [pen.id]: 4 } });
+  const app = await openSection();
+  await app.see('up to 1 pack per order and 2 packs per buyer of each product.');
+  await app.see('A claim is secured only when you place the order.');
+  assert.match(
+    await wordsIn(cardOf(app, pen)),
+    /₹1 each ₹8\.50 Pack of 10 for ₹10 \+ GST Save ₹75 a pack .*Limit 1 pack 4 packs left/,
+  );
+  assert.doesNotMatch(await wordsIn(cardOf(app, plenty)), /left/);
+
+  await claim(app, pen);
+  await cardOf(app, pen).see('In your cart');
+  await app.see('You save ₹75');
+  await app.see('Add ₹990 to reach the ₹1,000 minimum');
+  await app.button('Give back Glide Pen').click();
+  await app.see('Nothing claimed yet');
+  await app.button('Claim Glide Pen').waitFor();
+});
+
+test('"Claim all" takes what is open and leaves what is claimed, gone or cheaper', async () => {
+  const [open, claimed, gone] = await Promise.all(
+    ['Open Pen', 'Claimed Pen', 'Gone Pen'].map((name) => addRupeePen(shop, name)),
+  );
+  const soldOut = await addRupeePen(shop, 'Sold-out Pen', { stock: 0 });
+  const cheap = await addRupeePen(shop, 'Paper Clip', { unitPricePaise: 80 });
+  await shop.addSection([open, claimed, gone, soldOut, cheap], {
+    maxPacksPerBuyer: 1,
+    allocationPacks: { [gone.id]: 1 },
+  });
+  const [buyer, rival] = [await shop.addBuyer({ gstin: null }), await shop.addBuyer()];
+  await buyer.order([
+    [claimed, 10],
+    [register, 2],
+  ]);
+  await rival.order([
+    [gone, 10],
+    [register, 2],
+  ]);
+
+  const app = await openSection(buyer);
+  await cardOf(app, claimed).see('Already claimed');
+  await cardOf(app, gone).see('All gone');
+  await cardOf(app, soldOut).see('All gone');
+  await cardOf(app, cheap).see('No claim needed');
+  await app.screenshot('one-rupee-states');
+  await app.button('Claim all for ₹10').click();
+  await cardOf(app, open).see('In your cart');
+  await app.within('cart-bar').see('₹10.00 + GST · 1 item');
+  assert.ok(await app.button('Nothing left to claim').isDisabled());
+});
+
+test('a cap of three packs is claimed one at a time, or all at once', async () => {
+  const pen = await addRupeePen(shop, 'Triple Pen');
+  await shop.addSection([pen], { maxQtyPerOrder: 3 });
+  const app = await openSection();
+  await claim(app, pen);
+  await app.see('1 of 3');
+  await app.button('Claim all for ₹20').click();
+  await app.see('3 of 3');
+  assert.ok(await app.button('Claim more of Triple Pen').isDisabled());
+  await app.button('Give back Triple Pen').click();
+  await app.see('You save ₹150');
+  await app.screenshot('one-rupee-cap');
+});
+
+test('giving back leaves a larger quantity in the cart alone', async () => {
+  const [bulk, single] = [await addRupeePen(shop, 'Bulk Pen'), await addRupeePen(shop, 'Lone Pen')];
+  await shop.addSection([bulk, single]);
+  const buyer = await shop.addBuyer();
+  await buyer.fill([
+    [bulk, 50],
+    [single, 10],
+  ]);
+  const app = await openSection(buyer);
+  await cardOf(app, bulk).see('10 at ₹1 + 40 at ₹8.50');
+  assert.equal(await app.button('Give back Bulk Pen').count(), 0);
+  await app.screenshot('one-rupee-mixed');
+  await app.button('Give all back').click();
+  await app.button('Claim Lone Pen').waitFor();
+  assert.equal(await app.field('Quantity of Bulk Pen').inputValue(), '50');
+});
+
+test('packs left follow other buyers while the screen is open', async () => {
+  const pen = await addRupeePen(shop, 'Scarce Pen');
+  await shop.addSection([pen], { allocationPacks: { [pen.id]: 1 } });
+  const app = await openSection();
+  await app.see('1 pack left');
+  await (
+    await shop.addBuyer({ gstin: null })
+  ).order([
+    [pen, 10],
+    [register, 2],
+  ]);
+  await app.see('All gone');
+});
+
+test('two live sections are shown in turn, and sort by the usual price', async () => {
+  const dear = await addRupeePen(shop, 'Dear Pen', { unitPricePaise: 20_00 });
+  const [plain, other] = [
+    await addRupeePen(shop, 'Plain Pen'),
+    await addRupeePen(shop, 'Other Pen'),
+  ];
+  await shop.addSection([dear, plain], { title: 'Morning', endsAt: iso(shop.clock.now() + HOUR) });
+  await shop.addSection([other], { title: 'Weekly' });
+  const app = await openSection();
+  await app.button('Sort and filter').click();
+  await app.button('Lowest price').click();
+  await app.button('Close').click();
+  const leftOf = async (product) => (await cardOf(app, product).scope.boundingBox()).x;
+  assert.ok((await leftOf(plain)) < (await leftOf(dear)));
+  await claim(app, dear);
+  await app.button('Weekly').click();
+  await claim(app, other);
+  await app.see('You save ₹265');
+});
+
+test('a section is previewed, opens by itself and closes by itself', async () => {
+  const pen = await addRupeePen(shop, 'Timed Pen');
+  const start = shop.clock.now() + HOUR;
+  await shop.addSection([pen], { title: 'Noon', startsAt: iso(start), endsAt: iso(start + HOUR) });
+  const app = await openApp({ as: await shop.addBuyer(), link: 'one-rupee' });
+  await app.see('No ₹1 offers right now');
+  await app.screenshot('one-rupee-none');
+  await app.see('Starts in 0h 59m');
+  await app.role('link', `Coming soon: Noon, from ${formatDateTime(start)}`).click();
+  await cardOf(app, pen).see('Not open yet');
+
+  await letTimePass(shop, app, start);
+  await app.button('Claim Timed Pen').waitFor();
+  await letTimePass(shop, app, start + HOUR);
+  await app.see('Noon has ended. No ₹1 offers right now.');
+  await cardOf(app, pen).see('Ended');
+  await app.screenshot('one-rupee-ended');
+});
+
+test('a phone whose clock is a day behind cannot claim an ended offer', async () => {
+  const pen = await addRupeePen(shop, 'Late Pen');
+  const end = shop.clock.now() + HOUR;
+  await shop.addSection([pen], { startsAt: iso(end - 3 * DAY), endsAt: iso(end) });
+  const app = await openSection();
+  await app.context.addInitScript((behind) => {
+    const now = Date.now;
+    Date.now = () => now() - behind;
+  }, DAY);
+  shop.clock.set(end);
+  await app.page.reload();
+  await app.see('No ₹1 offers right now');
+  assert.equal(await app.button('Claim Late Pen').count(), 0);
+});
+
+test('a claim made offline on an offer that has ended is repriced, and never raised unasked', async () => {
+  const pen = await addRupeePen(shop, 'Offline Pen');
+  await shop.addSection([pen]);
+  const buyer = await shop.addBuyer();
+  const app = await openSection(buyer);
+  await app.context.setOffline(true);
+  await app.see('You are offline');
+  await endSections(shop);
+  await claim(app, pen);
+  await app.context.setOffline(false);
+  await cardOf(app, pen).see('Ended');
+
+  await app.button('View cart').click();
+  const line = app.within(`cart-line-${pen.id}`);
+  await line.see('was ₹1.00 each, now ₹8.50 each');
+  await line.button('Remove').waitFor();
+  assert.equal(await line.field('Quantity of Offline Pen').inputValue(), '10');
+  await line.button('Make it 20').click();
+  await line.see('20 × ₹8.50');
+  await line.see('was ₹1.00 each');
+  assert.ok((await buyer.get('/cart')).lines.every((saved) => saved.unitPricePaise === 8_50));
+});
+
+test("the top-up offers the buyer's usual products and the same brands'", async () => {
+  const brand = await shop.staff.post('/staff/brands', { name: 'Quill' });
+  const pen = await addRupeePen(shop, 'Quill Pen', { brandId: brand.id });
+  const ink = await shop.addProduct({ name: 'Quill Ink', brandId: brand.id });
+  const buyer = await shop.addBuyer();
+  await buyer.order([[register, 2]]);
+  await shop.addSection([pen]);
+  const app = await openSection(buyer);
+  await claim(app, pen);
+  await app.button('Top up').click();
+  await app.heading('You usually order').waitFor();
+  await app.heading('From the same brands').waitFor();
+  await app.setQty(register, 1);
+  await app.setQty(ink, 5);
+  await app.button('Back').last().click();
+  await app.see('Your cart meets the ₹1,000 minimum');
+});
+
+test('the cart shows the saving and offers what is unclaimed', async () => {
+  const [held, spare] = [await addRupeePen(shop, 'Held Pen'), await addRupeePen(shop, 'Spare Pen')];
+  await shop.addSection([held, spare]);
+  const buyer = await shop.addBuyer();
+  await buyer.fill([[held, 10]]);
+  const app = await openApp({ as: buyer, link: 'cart' });
+  const strip = app.within('one-rupee-strip');
+  await strip.see('₹1 packs save you ₹75');
+  assert.equal(await strip.button('Claim Held Pen').count(), 0);
+  await claim(strip, spare);
+  await app.within(`cart-line-${spare.id}`).see('10 × ₹1.00');
+  await strip.see('₹1 packs save you ₹150');
+});
+
+test('the ₹1 mark follows the product', async () => {
+  const brand = await shop.staff.post('/staff/brands', { name: 'Marked' });
+  const pen = await addRupeePen(shop, 'Zephyr Pen', { brandId: brand.id });
+  await shop.addSection([pen]);
+  const app = await openApp({ as: await shop.addBuyer() });
+  for (const link of [`brands/${brand.id}`, `products?brandId=${brand.id}`, 'search?q=zephyr']) {
+    await app.goto(link);
+    await cardOf(app, pen).see(/^₹1$/);
+  }
+  await app.setQty(pen, 50);
+  await app.see('10 at ₹1 + 40 at ₹8.50');
+  await cardOf(app, pen).role('link').click();
+  await app.see('The offer covers 1 pack (10 pcs)');
+});
+
+test('check 8: a daily offer that ends in the cart reverts, with a notice', async () => {
+  const file = await shop.addProduct({ name: 'Box File' });
+  const end = shop.clock.now() + HOUR;
+  await shop.addSection([file], {
+    kind: 'daily',
+    endsAt: iso(end),
+    offerPricePaise: { [file.id]: 80_00 },
+  });
+  const buyer = await shop.addBuyer();
+  await buyer.fill([[file, 15]]);
+  const app = await openApp({ as: buyer, link: 'cart' });
+  await app.see('15 × ₹80.00');
+  await app.tab('Home').click();
+  shop.clock.set(end);
+  await app.tab(/Cart/).click();
+  await app.see('15 × ₹100.00');
+  await app.see('The offer has ended or run out: was ₹80.00 each, now ₹100.00 each.');
+
+  await app.page.reload();
+  await app.button('Dismiss').click();
+  await app.gone('was ₹80.00 each');
+});
