@@ -97,7 +97,7 @@ function quantities({ values, headings }, current, { updateStock }, report) {
   if (!headings.packSize)
     report.listWarning('There is no pack size, so new products are sold singly.');
   if (!values.minOrder)
-    report.listWarning('New products with no minimum order get one of one pack.');
+    report.listWarning('New products with no minimum order are sold from one pack.');
   if (!values.stock) report.listWarning('New products with no stock figure start out of stock.');
   return { minOrderQty: packSize, stock: 0, ...fields };
 }

@@ -14,6 +14,9 @@ const productForm = productInput
   .omit({ active: true })
   .extend({ brandId: z.string('Choose a brand'), categoryId: z.string('Choose a category') });
 
+const MAYBE_SAVED =
+  "No answer came, so this may have been saved. Check the product's stock before you save it again.";
+
 const BLANK = {
   name: '',
   sku: '',
@@ -38,9 +41,12 @@ function ProductForm({ title, product, brandId = null }) {
   const [save] = useSaveProductMutation();
   const form = useSchemaForm(productForm, original ?? { ...BLANK, brandId });
 
-  function send(values) {
+  async function send(values) {
     const changes = changesTo(original, values);
-    return save({ ...changes, ...('stock' in changes && { stockWas: original?.stock }) });
+    if (!original || !('stock' in changes)) return save(changes);
+    const result = await save({ ...changes, stockWas: original.stock });
+    // Stock is changed by the difference, which a second save would apply again.
+    return result.error?.status === 0 ? { error: { message: MAYBE_SAVED } } : result;
   }
   return (
     <EditScreen title={title} subtitle={original?.name} form={form} send={send}>

@@ -1,26 +1,28 @@
 import { useCallback, useState } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { formatCount, formatRupees } from '#rules/money.js';
 import { Labelled } from '../../../components/form/Field';
 import { Picker } from '../../../components/form/Picker';
 import { Pill } from '../../../components/Pill';
 import { SwitchRow } from '../../../components/Rows';
 import { useImportPriceListMutation, useStaffBrandQuery } from '../../../store/staffCatalogueApi';
-import { layout } from '../../../styles/theme';
+import { layout, space } from '../../../styles/theme';
 import { ImportScreen } from '../imports/ImportScreen';
 import { useCategoryOptions } from './useOptions';
 
-function describeRow(row) {
-  const { unitPricePaise: price, packSize } = row;
+function ratesOf({ unitPricePaise: price, packSize, gstRatePct, mrpPaise }) {
   const pack = packSize > 1 ? `, ${formatRupees(price * packSize)} a pack of ${packSize}` : '';
-  return {
-    title: `${row.sku} · ${row.name}`,
-    detail: [
-      `${formatRupees(price)} a piece${pack}, before ${row.gstRatePct}% GST`,
-      `MRP ${formatRupees(row.mrpPaise)} a piece · minimum ${formatCount(row.minOrderQty)} · stock ${formatCount(row.stock)}`,
-      `${row.category} · HSN ${row.hsn}`,
-    ].join('\n'),
-  };
+  return `${formatRupees(price)} a piece${pack}, before ${gstRatePct}% GST. MRP ${formatRupees(mrpPaise)} a piece.`;
+}
+
+const describeRow = (row) => ({
+  title: `${row.sku} · ${row.name}`,
+  detail: `${ratesOf(row)}\n${row.category} · HSN ${row.hsn} · minimum ${formatCount(row.minOrderQty)} · stock ${formatCount(row.stock)}`,
+});
+
+function exampleIn({ preview }) {
+  const row = preview.find(({ packSize }) => packSize > 1);
+  return row && `So ${row.name} costs ${ratesOf(row)}`;
 }
 
 function PerChoice({ label, value, onChange }) {
@@ -64,15 +66,8 @@ export default function ImportPriceListScreen({ route }) {
       send={send}
       choices={choices}
       describeRow={describeRow}
+      exampleIn={exampleIn}
     >
-      <View style={[layout.wrap, layout.stack]}>
-        <PerChoice label="Are the rates per piece or per pack?" {...bind('ratesPer')} />
-        <PerChoice
-          label="And the MRP?"
-          {...bind('mrpPer')}
-          value={choices.mrpPer ?? choices.ratesPer}
-        />
-      </View>
       <Picker
         label="Category for new products that have none"
         {...categories}
@@ -83,6 +78,16 @@ export default function ImportPriceListScreen({ route }) {
         detail="Only for a fresh count: an old list would bring back stock that has sold."
         {...bind('updateStock')}
       />
+      <View style={[layout.wrap, styles.questions]}>
+        <PerChoice label="Are the rates per piece or per pack?" {...bind('ratesPer')} />
+        <PerChoice
+          label="And the MRP?"
+          {...bind('mrpPer')}
+          value={choices.mrpPer ?? choices.ratesPer}
+        />
+      </View>
     </ImportScreen>
   );
 }
+
+const styles = StyleSheet.create({ questions: { columnGap: space.xxl } });

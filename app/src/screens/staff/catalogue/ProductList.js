@@ -1,4 +1,4 @@
-import { useDeferredValue, useState } from 'react';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatRupees } from '#rules/money.js';
 import { stockLevel } from '#rules/products.js';
@@ -13,6 +13,7 @@ import { Tag } from '../../../components/Tag';
 import { useGo } from '../../../hooks/useGo';
 import { useStaffProductsInfiniteQuery } from '../../../store/staffCatalogueApi';
 import { layout, size, space } from '../../../styles/theme';
+import { useListSearch } from '../useListSearch';
 import { CardLink, Toolbar } from './ListParts';
 import { useBrandOptions } from './useOptions';
 
@@ -36,16 +37,15 @@ function ProductLink({ product }) {
 export function ProductList({ firstBrandId = null }) {
   const go = useGo();
   const brands = useBrandOptions();
-  const [search, setSearch] = useState('');
+  const { q, search } = useListSearch('Name or SKU');
   const [brandId, setBrandId] = useState(firstBrandId);
   const [archived, setArchived] = useState(false);
-  const q = useDeferredValue(search.trim());
   const query = useStaffProductsInfiniteQuery({ q, brandId, active: !archived });
   return (
     <>
       <Toolbar>
         <View style={layout.row}>
-          <SearchBox label="Name or SKU" value={search} onChange={setSearch} style={layout.fill} />
+          <SearchBox {...search} style={layout.fill} />
           <Button
             title="Add"
             label="Add a product"

@@ -16,7 +16,7 @@ import {
 } from '../../../store/staffCatalogueApi';
 import { layout, size } from '../../../styles/theme';
 import { ArchiveButton } from './ArchiveButton';
-import { catalogueFacts } from './catalogueFacts';
+import { editionFacts } from './editionFacts';
 import { WhenLoaded } from './EditScreen';
 
 function CatalogueTag({ catalogue: { active, notFound } }) {
@@ -33,7 +33,7 @@ function Catalogues({ brandId }) {
       key={catalogue.id}
       icon="book-outline"
       title={catalogue.title}
-      detail={catalogueFacts(catalogue)}
+      detail={editionFacts(catalogue)}
       right={<CatalogueTag catalogue={catalogue} />}
       onPress={() => go.to('StaffCatalogue', { brandId, catalogueId: catalogue.id })}
     />

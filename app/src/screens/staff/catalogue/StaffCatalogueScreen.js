@@ -1,27 +1,27 @@
-import { openBrowserAsync } from 'expo-web-browser';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { Button } from '../../../components/Button';
 import { Notice } from '../../../components/Notice';
+import { PageButton } from '../../../components/order/InvoiceButton';
 import { Pill } from '../../../components/Pill';
 import { Screen } from '../../../components/Screen';
 import { SearchBox } from '../../../components/SearchBox';
 import { Tag } from '../../../components/Tag';
 import { useFreshCatalogue } from '../../../hooks/useFreshCatalogue';
 import { useGo } from '../../../hooks/useGo';
-import { serverUrl } from '../../../services/api';
 import { selectBrandProducts } from '../../../store/catalogue';
 import { useChangeCatalogueMutation } from '../../../store/staffCatalogueApi';
 import { layout } from '../../../styles/theme';
 import { matchProducts } from '../../../utils/text';
 import { ArchiveButton } from './ArchiveButton';
-import { catalogueFacts } from './catalogueFacts';
+import { editionFacts } from './editionFacts';
 import { CardLink, WholeList } from './ListParts';
 import { PagesDialog } from './PagesDialog';
 import { WithCatalogue } from './WithCatalogue';
 
 const ABOUT_SOURCE = {
+  file: 'Pages are found by SKU, also for products added later. Tap a product to set them by hand.',
   scan: 'This PDF is a scan, so its SKUs cannot be read. Buyers can still open it. Set pages by hand to let them order from a page.',
   link: 'A linked catalogue is not read. Set pages by hand to let buyers order from a page.',
   sample: 'This sample is drawn from the products, so its pages cannot be set.',
@@ -49,7 +49,7 @@ function Actions({ catalogue }) {
         <Notice tone="warning" message="This catalogue is retired, so buyers do not see it." />
       )}
       <View style={layout.wrap}>
-        <Button title="Open" onPress={() => openBrowserAsync(serverUrl(pdfUrl))} />
+        <PageButton title="Open" url={pdfUrl} />
         <Button
           title="Edit"
           kind="secondary"
@@ -106,7 +106,7 @@ function CataloguePages({ catalogue }) {
     </>
   );
   return (
-    <Screen title={catalogue.title} subtitle={catalogueFacts(catalogue)}>
+    <Screen title={catalogue.title} subtitle={editionFacts(catalogue)}>
       <WholeList
         items={matchProducts(shown?.items ?? [], search)}
         renderItem={renderProduct}

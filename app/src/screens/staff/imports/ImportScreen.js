@@ -45,6 +45,7 @@ function NextStep({ run: { result, error, checking, applying, apply, checkAgain 
  * A whole screen that imports a CSV or XLSX file: choose, preview, then all rows or none.
  * - `send(options)`: a stable mutation trigger, given the options of a request without its `url`.
  * - `choices`: more of the query string, and `children`: the controls that set them.
+ * - `exampleIn(result)`: a line under those controls that shows what they come to.
  * - `noun`: what a row is. `describeRow` is ImportResult's. `hint` says what the file should hold.
  */
 export function ImportScreen({
@@ -53,6 +54,7 @@ export function ImportScreen({
   noun,
   describeRow,
   hint,
+  exampleIn,
   maxMegabytes,
   children,
   ...screen
@@ -88,6 +90,7 @@ export function ImportScreen({
         />
       )}
       {!settled && children}
+      {!settled && result && <Notice message={exampleIn?.(result)} />}
     </Section>
   );
   return (

@@ -1,7 +1,7 @@
 import { countOf } from '../../../utils/text';
 
 /** "2027 · 24 pages · Link" */
-export const catalogueFacts = ({ edition, pageCount, source }) =>
+export const editionFacts = ({ edition, pageCount, source }) =>
   [edition, pageCount && countOf(pageCount, 'page'), { link: 'Link', scan: 'Scan' }[source]]
     .filter(Boolean)
     .join(' · ');
