@@ -8,9 +8,11 @@ export function useGo() {
     const tab = (name, params) =>
       navigation.navigate('Tabs', { screen: name, params }, { pop: true });
     const to = (name, params) => {
-      const { routes, index } = navigation.getState();
+      // Beside the navigator there is no state until the first move, as when a notification opens the app.
+      const state = navigation.getState();
       // Navigating to the current screen would replace it, and Back would skip it.
-      if (routes[index].name === name) navigation.dispatch(StackActions.push(name, params));
+      if (state?.routes[state.index]?.name === name)
+        navigation.dispatch(StackActions.push(name, params));
       else navigation.navigate(name, params);
     };
     return {

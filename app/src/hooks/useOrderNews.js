@@ -39,11 +39,12 @@ export function useOrderNews(onNews) {
       clearTimeout(timer);
       timer = setTimeout(handleGathered, GATHER_MS);
     });
-    push.register(userId);
+    // Android unmounts the app as it closes, and the device must stay registered for what it misses.
+    const stopListening = push.register(userId);
     return () => {
       stop();
       clearTimeout(timer);
-      push.unregister();
+      stopListening();
     };
   }, [dispatch, push, userId]);
 }

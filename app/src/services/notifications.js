@@ -28,7 +28,11 @@ const withLibrary = (act) => (library ??= prepare()).then(act).catch(() => null)
 
 /** Asks for permission, if the system still allows that. Resolves to whether it is given. */
 export const allowNotifications = () =>
-  withLibrary(async (Notifications) => (await Notifications.requestPermissionsAsync()).granted);
+  withLibrary(async (Notifications) => {
+    // On Android even a question with a known answer can pause the app for a moment.
+    const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
+    return granted || (canAskAgain && (await Notifications.requestPermissionsAsync()).granted);
+  });
 
 /** A later notification about the same order replaces the earlier one. */
 export async function showNotification({ title, message, orderId }) {

@@ -73,10 +73,11 @@ export function createPushService() {
 
   return {
     onMessage,
-    /** Returns at once. Whatever fails is tried again for as long as the app runs. */
+    /** Returns at once, with how to stop listening. Until then whatever fails is tried again. */
     register(userId) {
       current = {};
       listen(current, userId);
+      return () => (current = null);
     },
     async unregister() {
       const token = current?.token;
@@ -99,6 +100,7 @@ export function createLocalPushService() {
     onMessage,
     register() {
       registered = true;
+      return () => (registered = false);
     },
     async unregister() {
       registered = false;
