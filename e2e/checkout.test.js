@@ -1,0 +1,228 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { CHENNAI_ADDRESS } from '../server/test/support/actors.js';
+import { startBrowserShop } from './support/harness.js';
+import {
+  addAddress,
+  fillAddress,
+  openCheckout,
+  ordersOf,
+  saveAddress,
+  textOf,
+} from './support/ordering.js';
+import { staffWork } from './support/staff-work.js';
+
+const { shop, openApp } = await startBrowserShop();
+const staff = staffWork(shop);
+const pen = await shop.addProduct();
+
+async function checkOut(pairs, profile) {
+  const buyer = await shop.addBuyer(profile);
+  return { buyer, app: await openCheckout(openApp, buyer, pairs) };
+}
+
+async function placeOrder({ app, buyer }) {
+  await app.button('Place order').click();
+  await app.heading('Order placed').waitFor();
+  const orders = await ordersOf(buyer);
+  assert.equal(orders.length, 1);
+  return orders[0];
+}
+
+test('check 6: delivery to Tamil Nadu shows IGST ₹1,800', async () => {
+  const { app, buyer } = await checkOut([[pen, 100]]);
+  assert.match(await textOf(app, 'bill'), /CGST ₹900\.00 .* SGST ₹900\.00/);
+  await addAddress(app, CHENNAI_ADDRESS);
+  const bill = await textOf(app, 'bill');
+  assert.match(bill, /IGST ₹1,800\.00 .* Grand total ₹11,800\.00/);
+  assert.doesNotMatch(bill, /CGST/);
+
+  await app.see('input tax credit may not be claimable');
+  await app.button('Enter a GSTIN for Tamil Nadu').click();
+  await app.field('GSTIN').fill('27ABCDE1234F1Z5');
+  await app.see('Use one registered in Karnataka or Tamil Nadu');
+  assert.ok(await app.button('Place order').isDisabled());
+  await app.field('GSTIN').fill('33abcde1234f1z5');
+  await app.gone('input tax credit may not be claimable');
+  await app.see('This GSTIN may have a typing mistake');
+
+  const order = await placeOrder({ app, buyer });
+  assert.deepEqual(
+    [order.igstPaise, order.gstinOnInvoice, order.billTo.state],
+    [1800_00, '33ABCDE1234F1Z5', 'Tamil Nadu'],
+  );
+});
+
+test('check 7: a pincode that staff switched off is not served', async () => {
+  await staff.switchOffPincode('110001');
+  const { app } = await checkOut([[pen, 100]]);
+  await app.button('Add address').click();
+  await fillAddress(app, { label: 'Delhi', line1: '1 Janpath', city: 'Delhi', pincode: '110001' });
+  await app.see("We don't deliver to 110001 yet.");
+  await saveAddress(app);
+  await app.see("We don't deliver to 110001 yet.");
+  assert.ok(await app.button('Place order').isDisabled());
+});
+
+test('check 9: 8 packs against a stock of 5 is a 409 that flags the line and makes no order', async () => {
+  const file = await shop.addProduct({ name: 'Box File', packSize: 10, minOrderQty: 10 });
+  const { app, buyer } = await checkOut([
+    [pen, 10],
+    [file, 80],
+  ]);
+  await staff.editProduct(file, { stock: 50 });
+  await app.button('Place order').click();
+  await app.see('Some lines ask for more than is in stock.');
+  await app.within(`order-line-${file.id}`).see(/Only 5 packs/);
+  await app.screenshot('checkout-short');
+  assert.deepEqual(await ordersOf(buyer), []);
+
+  await app.button('Open the cart').click();
+  await app.button('Make it 50').click();
+  await app.button('Checkout').click();
+  assert.equal((await placeOrder({ app, buyer })).subtotalPaise, 6000_00);
+});
+
+test('a total that moved is refused and shown before it is charged', async () => {
+  const tape = await shop.addProduct({ name: 'Tape' });
+  const { app, buyer } = await checkOut([[tape, 100]]);
+  await staff.editProduct(tape, { unitPricePaise: 110_00 });
+  await app.button('Place order').click();
+  await app.see('The total is now ₹12,980.00');
+  await app.within(`order-line-${tape.id}`).see('was ₹100.00 each, now ₹110.00 each');
+  assert.deepEqual(await ordersOf(buyer), []);
+  assert.equal((await placeOrder({ app, buyer })).totalPaise, 12980_00);
+});
+
+test('goods swapped on another device for the same total are not sent unseen', async () => {
+  const marker = await shop.addProduct({ name: 'Marker' });
+  const { app, buyer } = await checkOut([[pen, 100]]);
+  await buyer.fill([[marker, 100]]);
+  await app.button('Place order').click();
+  await app.see('Your cart has changed');
+  await app.within(`order-line-${marker.id}`).see('Marker');
+  assert.deepEqual(await ordersOf(buyer), []);
+});
+
+test('a 422 shows the reason that the shop gives', async () => {
+  const buyer = await shop.addBuyer();
+  for (let count = 0; count < 3; count++) await buyer.order([[pen, 10]]);
+  const app = await openCheckout(openApp, buyer, [[pen, 10]]);
+  await app.button('Place order').click();
+  await app.see('You have 3 unpaid orders. Pay or cancel one first.');
+  await app.button('See orders').click();
+  await app.see('Payment due');
+});
+
+test('a pincode in two states asks which, and an invoice can be B2C', async () => {
+  await shop.staff.put('/staff/pincodes/999001', {
+    state: 'Karnataka',
+    otherStates: ['Kerala'],
+    district: 'Border',
+    deliveryDays: 4,
+    active: true,
+  });
+  const { app, buyer } = await checkOut([[pen, 100]]);
+  await app.button('Add address').click();
+  await fillAddress(app, { label: 'Depot', line1: '1 Ghat Road', city: 'Ghat', pincode: '999001' });
+  await app.see('Delivery in 4 days');
+  await app.button('Save address').click();
+  await app.see('Choose Karnataka or Kerala');
+  await app.field('State').selectOption('Kerala');
+  await saveAddress(app);
+  await app.role('radio', /^No GSTIN/).click();
+  const order = await placeOrder({ app, buyer });
+  assert.deepEqual([order.addressSnapshot.state, order.gstinOnInvoice], ['Kerala', null]);
+});
+
+test('credit is offered only within the limit, and the account shows what is owed', async () => {
+  const { app, buyer } = await checkOut([[pen, 100]], { creditLimitPaise: 20_000_00 });
+  await app.role('radio', /^Credit/).click();
+  assert.equal((await placeOrder({ app, buyer })).paymentMethod, 'credit');
+
+  await buyer.fill([[pen, 100]]);
+  await app.goto('checkout');
+  await app.see('This order is above your available credit of ₹8,200.00.');
+  assert.ok(await app.role('radio', /^Credit/).isDisabled());
+  await app.goto('account');
+  await app.see(/Outstanding\s*₹11,800\.00/);
+});
+
+test('the cart follows an address that is edited, and lets go of one that is removed', async () => {
+  const { app } = await checkOut([[pen, 100]]);
+  await addAddress(app, CHENNAI_ADDRESS);
+  const inAddresses = async (act) => {
+    await app.goto('account/addresses');
+    await act();
+    await app.button('Back').click();
+    await app.tab(/Cart/).click();
+  };
+  await inAddresses(async () => {
+    await app.button('Edit Chennai branch').click();
+    await app.field('Pincode').fill('400001');
+    await saveAddress(app);
+  });
+  await app.see('Taxed for delivery to Maharashtra');
+  await inAddresses(async () => {
+    await app.button('Remove Chennai branch').click();
+    await app.button('Remove address').click();
+    await app.gone('Chennai branch');
+  });
+  await app.see('Taxed for delivery to Karnataka');
+});
+
+test('a pasted order adds its good lines, names the bad ones and asks about a shared SKU', async () => {
+  const other = await shop.staff.post('/staff/brands', { name: 'Other Maker' });
+  const [gel, , theirs] = await Promise.all([
+    shop.addProduct({ sku: 'GP-10', name: 'Gel Pen', packSize: 10, minOrderQty: 20 }),
+    shop.addProduct({ sku: 'NB-1', name: 'Ruled Notebook' }),
+    shop.addProduct({ sku: 'NB-1', name: 'Plain Notebook', brandId: other.id }),
+  ]);
+  const buyer = await shop.addBuyer();
+  const app = await openApp({ as: buyer, link: 'cart' });
+  await app.button('Paste order').click();
+  const box = app.field('SKUs and quantities');
+  await box.fill('SKU\tQty\ngp-10\t25\nZZ-9\t4\nNB-1\t12');
+  await app.see('Rounded up from 25 pcs');
+  await app.see('Line 3, “ZZ-9 4”: No product has the SKU “ZZ-9”.');
+  await app.screenshot('paste');
+  await app.button('Packs').click();
+  await app.see('25 packs (250 pcs)');
+  await app.button('Pieces').click();
+  await app.role('radio', /Ruled Notebook/).click();
+  await app.role('radio', /Plain Notebook/).click();
+  await app.button('Add 2 items to cart').click();
+  assert.equal(await box.inputValue(), 'SKU\tQty\nZZ-9\t4');
+
+  await box.fill('');
+  await app.button('View cart').click();
+  await app.button('Checkout').click();
+  const { lines } = await placeOrder({ app, buyer });
+  assert.deepEqual(
+    lines.map(({ productId, qty }) => [productId, qty]),
+    [
+      [gel.id, 30],
+      [theirs.id, 12],
+    ],
+  );
+});
+
+test('500 pasted lines are ordered, with both prices of a ₹1 product', async () => {
+  const products = await Promise.all(
+    Array.from({ length: 500 }, (_, index) =>
+      shop.addProduct({ sku: `L-${index}`, name: `Line ${index}`, packSize: 10, minOrderQty: 10 }),
+    ),
+  );
+  await shop.addSection(products.slice(0, 1));
+  const buyer = await shop.addBuyer();
+  const app = await openApp({ as: buyer, link: 'cart/paste' });
+  await app.field('SKUs and quantities').fill(products.map(({ sku }) => `${sku}, 20`).join('\n'));
+  await app.button('Add 500 items to cart').click();
+  await app.button('Checkout').click();
+  assert.equal((await placeOrder({ app, buyer })).lines.length, 501);
+
+  await app.button('View order').click();
+  assert.match(await textOf(app, `order-line-${products[0].id}`), /10 × ₹1\.00 .* 10 × ₹100\.00/);
+  for (let tap = 0; tap < 5; tap++) await app.button(/^Show \d+ more items/).click();
+  await app.see('Line 499');
+});
