@@ -10,7 +10,7 @@ import { inputStyle, Labelled } from './Field';
 const INDIA = 'Asia/Kolkata';
 
 /** Picks a date and time in India, whatever the device's zone. The value is ISO 8601 text. */
-export function DateTimeField({ label, value, onChange, error, hint, style }) {
+export function DateTimeField({ label, value, onChange, error, style }) {
   const change = (_event, date) => onChange(iso(startOfMinute(date.getTime())));
 
   // Android has no picker for both, so it asks for the day and then the time.
@@ -20,7 +20,7 @@ export function DateTimeField({ label, value, onChange, error, hint, style }) {
     ask('date', new Date(value), (_event, day) => ask('time', day, change));
 
   return (
-    <Labelled label={label} error={error} hint={hint} style={style}>
+    <Labelled label={label} error={error} style={style}>
       {Platform.OS === 'ios' ? (
         <DateTimePicker
           accessibilityLabel={label}

@@ -1,5 +1,5 @@
 import { unstable_createElement as createElement, StyleSheet } from 'react-native-web';
-import { INDIA_OFFSET, iso } from '#rules/time.js';
+import { formatDateTime, INDIA_OFFSET, iso } from '#rules/time.js';
 import { inputStyle, Labelled } from './Field';
 
 const Input = (props) => createElement('input', props);
@@ -12,10 +12,13 @@ function fromInput(text) {
   return Number.isNaN(time) ? '' : iso(time - INDIA_OFFSET);
 }
 
-/** The value is '' while the date is incomplete. */
-export function DateTimeField({ ref, label, value, onChange, error, hint, style }) {
+/**
+ * The value is '' while the date is incomplete. It is spelled out underneath, since a browser may
+ * put the month first.
+ */
+export function DateTimeField({ ref, label, value, onChange, error, style }) {
   return (
-    <Labelled label={label} error={error} hint={hint} style={style}>
+    <Labelled label={label} error={error} hint={value && formatDateTime(value)} style={style}>
       <Input
         ref={ref}
         type="datetime-local"

@@ -39,7 +39,12 @@ function BuyerPage({ buyer }) {
             <ValueRow label="Buyer type" value={capitalised(buyer.buyerType)} />
             <ValueRow label="State" value={buyer.state} />
             <ValueRow label="GSTIN" value={buyer.gstin ?? 'None'} />
-            <Notice tone="warning" message={buyer.gstinHint} />
+            <Notice
+              tone="warning"
+              message={
+                buyer.gstinHint && 'This GSTIN fails its check digit. Confirm it with the buyer.'
+              }
+            />
           </>
         ) : (
           <Notice message="This account has not saved a business profile." />

@@ -12,7 +12,7 @@ import { layout } from '../../../styles/theme';
 import { countOf, matchProducts } from '../../../utils/text';
 import { itemErrors, newItem } from './draft';
 import { DraftItem } from './DraftItem';
-import { nameOf } from './labels';
+import { nameOf, warningCounts } from './labels';
 import { ProductChooser } from './ProductChooser';
 import { ShownInParts } from './ShownInParts';
 
@@ -99,6 +99,7 @@ export function DraftProducts({ value: items, onChange, error, draft, warnings, 
       }
     >
       <Notice tone="danger" message={error} />
+      <Notice tone="warning" message={warningCounts(warnings)} />
       {items.length === 0 ? (
         <Text tone="muted">None yet. Add them one by one, or a whole search at once.</Text>
       ) : (
@@ -115,7 +116,7 @@ export function DraftProducts({ value: items, onChange, error, draft, warnings, 
             <Button
               kind="plain"
               compact
-              title={`Remove these ${shown.length}`}
+              title={`Remove ${countOf(shown.length, 'product')}`}
               onPress={() => remove(shownIds)}
             />
           )}

@@ -1,14 +1,8 @@
 import { View } from 'react-native';
-import { formatCount, formatRupeesShort } from '#rules/money.js';
+import { formatRupeesShort } from '#rules/money.js';
 import { Text } from '../../../components/Text';
 import { layout } from '../../../styles/theme';
-
-const WARNINGS = {
-  out_of_stock: 'out of stock',
-  overlap: 'in an overlapping section',
-  no_saving: 'not below the usual price',
-  archived: 'no longer sold',
-};
+import { countOf } from '../../../utils/text';
 
 function stockNote({ inStockPaise, restockedPaise }) {
   if (restockedPaise === Infinity) return 'Only the stock limits this. Set packs aside to cap it.';
@@ -17,18 +11,10 @@ function stockNote({ inStockPaise, restockedPaise }) {
   );
 }
 
-const warningCounts = (warnings) =>
-  Object.entries(WARNINGS).flatMap(([code, words]) => {
-    const { length } = [...warnings.values()].filter((list) =>
-      list.some((warning) => warning.code === code),
-    );
-    return length > 0 ? `${formatCount(length)} ${words}` : [];
-  });
-
 /** `most` is from `mostGivenAway` and `warnings` from `sectionWarnings`. */
 export function GiveawaySummary({ most, warnings, running }) {
   const note = stockNote(most);
-  const counts = warningCounts(warnings);
+  const warned = [...warnings.values()].filter((list) => list.length > 0).length;
   return (
     <View testID="giveaway">
       <View style={layout.spread}>
@@ -40,8 +26,11 @@ export function GiveawaySummary({ most, warnings, running }) {
           {note}
         </Text>
       )}
-      {counts.length > 0 && (
-        <Text variant="small" tone="warning">{`To check: ${counts.join(', ')}.`}</Text>
+      {warned > 0 && (
+        <Text
+          variant="small"
+          tone="warning"
+        >{`${countOf(warned, 'product')} to check under Products.`}</Text>
       )}
     </View>
   );

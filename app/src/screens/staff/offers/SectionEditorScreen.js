@@ -14,31 +14,37 @@ import { useToast } from '../../../hooks/useToast';
 import { serverNow } from '../../../services/clock';
 import { selectCatalogueReady } from '../../../store/catalogue';
 import { useSaveSectionMutation, useStaffSectionQuery } from '../../../store/staffSectionsApi';
-import { copyOf, draftOf, draftSchema, newDraft, sectionOf } from './draft';
+import { changesFrom, copyOf, draftOf, draftSchema, newDraft, sectionOf } from './draft';
 import { DraftProducts } from './DraftProducts';
 import { DraftTerms } from './DraftTerms';
 import { GiveawaySummary } from './GiveawaySummary';
 import { useSectionOutlook } from './useSectionOutlook';
 
 /** `saved` is the section being edited, if it exists already. */
-function Editor({ startingDraft, saved }) {
+function Editor({ makeDraft, saved }) {
   const go = useGo();
   const toast = useToast();
   const [saveSection] = useSaveSectionMutation();
-  const form = useSchemaForm(draftSchema, useState(startingDraft)[0]);
+  const [startingDraft] = useState(makeDraft);
+  const form = useSchemaForm(draftSchema, startingDraft);
   const draft = useWatch({ control: form.control });
   const { productOf, most, warnings } = useSectionOutlook(
     { ...sectionOf(draft), id: saved?.id },
     saved?.results.packsTaken,
   );
   const save = form.submit(
-    (section) => saveSection({ ...section, id: saved?.id }),
+    (section) =>
+      saveSection(saved ? { ...changesFrom(startingDraft, section), id: saved.id } : section),
     ({ id }) => {
       toast('Section saved', 'success');
       if (saved) go.back();
       else go.replace('StaffSection', { sectionId: id });
     },
   );
+  // The products may be far down the page, so their fault is named beside the button.
+  const { items: itemsError, ...otherErrors } = form.formState.errors;
+  const failure =
+    itemsError && Object.keys(otherErrors).length === 0 ? itemsError.message : form.failure;
   const start = Date.parse(draft.startsAt) <= serverNow() ? 'Save and start now' : 'Schedule';
 
   return (
@@ -57,7 +63,11 @@ function Editor({ startingDraft, saved }) {
       </Page>
       <Footer>
         <GiveawaySummary most={most} warnings={warnings} running={saved?.results.orders > 0} />
-        <SaveBar form={form} title={saved ? 'Save changes' : start} onPress={save} />
+        <SaveBar
+          form={{ ...form, failure }}
+          title={saved ? 'Save changes' : start}
+          onPress={save}
+        />
       </Footer>
     </>
   );
@@ -72,9 +82,9 @@ function EditorOf({ sectionId, copy }) {
     <QueryView query={query}>
       {(section) =>
         copy ? (
-          <Editor startingDraft={() => copyOf(section)} />
+          <Editor makeDraft={() => copyOf(section)} />
         ) : (
-          <Editor startingDraft={() => draftOf(section)} saved={section} />
+          <Editor makeDraft={() => draftOf(section)} saved={section} />
         )
       }
     </QueryView>
@@ -89,7 +99,7 @@ export default function SectionEditorScreen({ route: { params = {} } }) {
   const editor = sourceId ? (
     <EditorOf sectionId={sourceId} copy={!params.sectionId} />
   ) : (
-    <Editor startingDraft={newDraft} />
+    <Editor makeDraft={newDraft} />
   );
   return (
     <Screen

@@ -1,12 +1,13 @@
 import { StyleSheet, View } from 'react-native';
 import { formatCount, formatRupeesShort } from '#rules/money.js';
+import { Notice } from '../../../components/Notice';
 import { ProgressBar } from '../../../components/ProgressBar';
 import { Section } from '../../../components/Section';
 import { Text } from '../../../components/Text';
 import { layout, space, toneColor } from '../../../styles/theme';
 import { offerTone } from '../../../utils/prices';
 import { Tags } from '../RecordCard';
-import { nameOf, warningTags } from './labels';
+import { nameOf, warningCounts, warningTags } from './labels';
 import { ShownInParts } from './ShownInParts';
 
 export const packsClaimed = (section, id) => section.results.packsTaken[id] ?? 0;
@@ -48,6 +49,7 @@ export function SectionProducts({ section, productOf, warnings }) {
   );
   return (
     <Section title={`Products (${formatCount(ids.length)})`}>
+      {warnings && <Notice tone="warning" message={warningCounts(warnings)} />}
       <ShownInParts
         items={ids}
         keyOf={String}

@@ -6,6 +6,7 @@ import { ONE_RUPEE_PAISE } from '#rules/offers.js';
 import { DAY, iso, MINUTE, startOfMinute } from '#rules/time.js';
 import { serverNow } from '../../../services/clock';
 import { groupBy } from '../../../utils/groupBy';
+import { sameData } from '../../../utils/sameData';
 import { countOf } from '../../../utils/text';
 
 const USUAL_PACKS_SET_ASIDE = 50;
@@ -87,6 +88,14 @@ export function sectionOf(draft) {
     ),
     allocationPacks: draft.setsAside ? byProduct((item) => item.packs ?? draft.packsEach) : {},
   };
+}
+
+/** Only what was changed is sent, so that saving cannot reopen a section that a colleague has ended. */
+export function changesFrom(startingDraft, section) {
+  const before = sectionOf(startingDraft);
+  return Object.fromEntries(
+    Object.entries(section).filter(([name, value]) => !sameData(before[name], value)),
+  );
 }
 
 const problemWith = (schema, value) => schema.safeParse(value).error?.issues[0].message;

@@ -1,4 +1,4 @@
-import { formatRupeesShort } from '#rules/money.js';
+import { formatCount, formatRupeesShort } from '#rules/money.js';
 import { sellableQty } from '#rules/products.js';
 import { formatPacks } from '#rules/quantities.js';
 import { formatDateTime } from '#rules/time.js';
@@ -30,3 +30,21 @@ export const factsOf = (product) =>
 
 export const warningTags = (warnings) =>
   warnings.map(({ message }) => ({ label: message, tone: 'warning', icon: 'warning' }));
+
+const WARNINGS = {
+  out_of_stock: 'out of stock',
+  overlap: 'in an overlapping section',
+  no_saving: 'not below the usual price',
+  archived: 'no longer sold',
+};
+
+/** "2 out of stock, 1 no longer sold", from `sectionWarnings`. Empty when there are none. */
+export function warningCounts(warnings) {
+  const lists = [...warnings.values()];
+  return Object.entries(WARNINGS)
+    .flatMap(([code, words]) => {
+      const { length } = lists.filter((list) => list.some((warning) => warning.code === code));
+      return length > 0 ? `${formatCount(length)} ${words}` : [];
+    })
+    .join(', ');
+}
