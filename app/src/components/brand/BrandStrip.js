@@ -1,5 +1,6 @@
 import { ScrollView, StyleSheet } from 'react-native';
 import { useGo } from '../../hooks/useGo';
+import { useLayout } from '../../hooks/useLayout';
 import { layout, space } from '../../styles/theme';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
@@ -8,11 +9,13 @@ import { BrandLogo } from './BrandLogo';
 /** Brands as a sideways strip of tiles, each over `noteOf(brand)`. `style` pads the content. */
 export function BrandStrip({ brands, noteOf, style, testID }) {
   const go = useGo();
+  // A mouse cannot swipe, so a wide window shows the scroll bar.
+  const { wide } = useLayout();
   return (
     <ScrollView
       testID={testID}
       horizontal
-      showsHorizontalScrollIndicator={false}
+      showsHorizontalScrollIndicator={wide}
       style={styles.strip}
       contentContainerStyle={[styles.tiles, style]}
     >

@@ -5,6 +5,7 @@ import { useCartLine } from '../../hooks/useCartLine';
 import { useGo } from '../../hooks/useGo';
 import { colors, layout, space } from '../../styles/theme';
 import { shownOffer } from '../../utils/prices';
+import { BrandLink } from '../brand/BrandLink';
 import { Picture } from '../Picture';
 import { Tag } from '../Tag';
 import { Touchable } from '../Touchable';
@@ -16,17 +17,20 @@ import { QuantityStepper } from './QuantityStepper';
 const Face = memo(function Face({ product, offers, showSku }) {
   const go = useGo();
   return (
-    <Touchable role="link" onPress={() => go.to('Product', { productId: product.id })}>
-      <Picture url={product.images[0]} style={styles.picture} />
-      <Byline product={product} sku={showSku} />
-      <ShortName product={product} style={styles.name} />
-      <View style={styles.price}>
-        <Price product={product} offers={offers} />
-      </View>
-      <Terms product={product} offers={offers} />
-      <StockTag product={product} style={styles.stock} />
-      <OfferTag kind={shownOffer(product, offers)?.kind} style={styles.offer} />
-    </Touchable>
+    <View>
+      {!showSku && <BrandLink product={product} />}
+      <Touchable role="link" onPress={() => go.to('Product', { productId: product.id })}>
+        <Picture url={product.images[0]} style={styles.picture} />
+        {showSku && <Byline product={product} sku />}
+        <ShortName product={product} style={styles.name} />
+        <View style={styles.price}>
+          <Price product={product} offers={offers} />
+        </View>
+        <Terms product={product} offers={offers} />
+        <StockTag product={product} style={styles.stock} />
+        <OfferTag kind={shownOffer(product, offers)?.kind} style={styles.offer} />
+      </Touchable>
+    </View>
   );
 });
 
@@ -43,7 +47,13 @@ export const ProductCard = memo(function ProductCard({ product, showSku, Extra, 
       <QuantityNote entry={entry} />
       {Extra && <Extra product={product} />}
       {qty > 0 && (
-        <Tag label={formatCount(qty)} icon="cart" tone="action" solid style={styles.count} />
+        <Tag
+          label={formatCount(qty)}
+          icon="cart"
+          tone="action"
+          solid
+          style={[styles.count, !showSku && styles.countUnderBrand]}
+        />
       )}
     </View>
   );
@@ -58,4 +68,5 @@ const styles = StyleSheet.create({
   offer: { position: 'absolute', top: 80, left: space.xs },
   stock: { position: 'absolute', top: space.xs, left: space.xs },
   count: { position: 'absolute', top: space.md, right: space.md, pointerEvents: 'none' },
+  countUnderBrand: { top: space.xxl },
 });

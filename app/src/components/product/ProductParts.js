@@ -79,10 +79,10 @@ export function ShortName({ product: { name, brandId }, ...props }) {
 }
 
 /** The brand, or on the brand's own page (`sku`) the maker's code. */
-export function Byline({ product, sku }) {
+export function Byline({ product, sku, tone = 'muted' }) {
   const brandName = useSelector((state) => selectBrand(state, product.brandId)?.name);
   return (
-    <Text variant="caption" tone="muted" numberOfLines={1}>
+    <Text variant="caption" tone={tone} numberOfLines={1}>
       {sku ? product.sku : brandName}
       {product.eco && (
         <Text variant="caption" tone="success">

@@ -4,6 +4,7 @@ import { useCartLine } from '../../hooks/useCartLine';
 import { useGo } from '../../hooks/useGo';
 import { layout, space } from '../../styles/theme';
 import { shownOffer } from '../../utils/prices';
+import { BrandLink } from '../brand/BrandLink';
 import { Picture } from '../Picture';
 import { Touchable } from '../Touchable';
 import { Byline, OfferTag, Price, ShortName, StockTag, Terms } from './ProductParts';
@@ -13,24 +14,27 @@ import { QuantityStepper } from './QuantityStepper';
 const Face = memo(function Face({ product, offers, showSku }) {
   const go = useGo();
   return (
-    <Touchable
-      role="link"
-      onPress={() => go.to('Product', { productId: product.id })}
-      style={styles.face}
-    >
-      <View>
-        <Picture url={product.images[0]} size={56} />
-        <OfferTag
-          kind={shownOffer(product, offers)?.kind === 'one_rupee' && 'one_rupee'}
-          style={styles.mark}
-        />
-      </View>
-      <View style={layout.fill}>
-        <ShortName product={product} />
-        <Byline product={product} sku={showSku} />
-        <Terms product={product} offers={offers} />
-      </View>
-    </Touchable>
+    <View style={layout.fill}>
+      {!showSku && <BrandLink product={product} />}
+      <Touchable
+        role="link"
+        onPress={() => go.to('Product', { productId: product.id })}
+        style={styles.face}
+      >
+        <View>
+          <Picture url={product.images[0]} size={56} />
+          <OfferTag
+            kind={shownOffer(product, offers)?.kind === 'one_rupee' && 'one_rupee'}
+            style={styles.mark}
+          />
+        </View>
+        <View style={layout.fill}>
+          <ShortName product={product} />
+          {showSku && <Byline product={product} sku />}
+          <Terms product={product} offers={offers} />
+        </View>
+      </Touchable>
+    </View>
   );
 });
 
@@ -58,7 +62,7 @@ export const ProductRow = memo(function ProductRow({ product, showSku, Extra, st
 const styles = StyleSheet.create({
   row: { flexGrow: 1, gap: space.xs, paddingHorizontal: space.md, paddingVertical: space.sm },
   columns: { flexDirection: 'row', gap: space.sm },
-  face: { flex: 1, flexDirection: 'row', gap: space.sm },
+  face: { flexGrow: 1, flexDirection: 'row', gap: space.sm },
   mark: { position: 'absolute', top: 0, left: 0 },
   order: { width: 144, gap: space.xs },
   price: {
