@@ -7,7 +7,7 @@ import { changeOrder, readOrder } from './records.js';
 const NOTES = {
   confirmed: 'Credit approved.',
   packed: 'Packed and ready to leave.',
-  delivered: 'Delivered.',
+  delivered: 'The goods have arrived.',
 };
 
 async function ship(shop, tx, order, trackingNo) {

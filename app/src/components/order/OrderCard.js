@@ -70,6 +70,7 @@ const styles = StyleSheet.create({
   body: { gap: space.sm, padding: space.lg, paddingBottom: space.md },
   footer: {
     minHeight: 56,
+    alignContent: 'center',
     paddingHorizontal: space.lg,
     paddingVertical: space.sm,
     borderTopWidth: 1,

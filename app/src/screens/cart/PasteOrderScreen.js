@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useDeferredValue, useEffect, useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { MAX_CART_LINES } from '#rules/cart.js';
@@ -35,25 +35,40 @@ function PasteOrder() {
   const [choices, setChoices] = useState({});
   const [addedCount, setAddedCount] = useState(0);
   const read = useDeferredValue(text);
-  const order = useMemo(
-    () => readPastedOrder(read, { products, countIn, offersOf, choices }),
-    [read, products, countIn, offersOf, choices],
-  );
+  // A question stays on screen once answered, so that the answer can be changed.
+  const { questions, order } = useMemo(() => {
+    const readWith = (answers) =>
+      readPastedOrder(read, { products, countIn, offersOf, choices: answers });
+    const unanswered = readWith({});
+    const { ambiguous } = unanswered;
+    return { questions: ambiguous, order: ambiguous.length > 0 ? readWith(choices) : unanswered };
+  }, [read, products, countIn, offersOf, choices]);
   const leftCount = order.problems.length + order.ambiguous.length;
-  const finished = addedCount > 0 && text === '';
+  const [allAdded, setAllAdded] = useState(false);
+  useEffect(() => {
+    if (allAdded) go.tab('Cart');
+  }, [allAdded, go]);
 
   function add() {
     if (!dispatch(setQuantities(order.lines))) return;
     haptics.success();
-    toast(`${countOf(order.lines.length, 'item')} added to your cart`, 'success');
+    if (leftCount === 0) {
+      toast(`${countOf(order.lines.length, 'item')} added to your cart`, 'success');
+      setAllAdded(true);
+      return;
+    }
     setAddedCount(addedCount + order.lines.length);
-    const added = order.lines.flatMap((line) => line.lineNumbers);
-    setText(leftCount > 0 ? withoutLines(text, added) : '');
+    setText(
+      withoutLines(
+        text,
+        order.lines.flatMap((line) => line.lineNumbers),
+      ),
+    );
   }
 
   return (
     <>
-      <LeaveGuard when={text.trim() !== ''} />
+      <LeaveGuard when={text.trim() !== '' && !allAdded} />
       <MissingBrandsNotice />
       <Page>
         <Notice
@@ -90,11 +105,13 @@ function PasteOrder() {
         </Section>
         <PastedLines
           order={order}
+          questions={questions}
+          choices={choices}
           onChoose={(sku, productId) => setChoices({ ...choices, [sku]: productId })}
         />
       </Page>
       <Footer>
-        {finished ? (
+        {addedCount > 0 && order.lines.length === 0 ? (
           <Button title="View cart" onPress={() => go.tab('Cart')} />
         ) : (
           <Button

@@ -11,14 +11,13 @@ import { selectCartQty } from '../../store/cartSelectors';
 import { selectBrand } from '../../store/catalogue';
 import { countOf } from '../../utils/text';
 
-function Candidate({ product, onPress }) {
+function Candidate({ product, ...props }) {
   const brand = useSelector((state) => selectBrand(state, product.brandId));
   return (
     <ChoiceRow
       title={product.name}
       detail={`${brand?.name} · ${formatRupees(product.unitPricePaise)}`}
-      selected={false}
-      onPress={onPress}
+      {...props}
     />
   );
 }
@@ -45,17 +44,18 @@ const GoodLine = memo(function GoodLine({ product, qty, askedQty, warning }) {
   );
 });
 
-/** What `readPastedOrder` made of the text. `onChoose(sku, productId)` settles a shared SKU. */
-export function PastedLines({ order: { lines, problems, ambiguous }, onChoose }) {
+/** What `readPastedOrder` made of the text. `questions` are the SKUs that several brands share. */
+export function PastedLines({ order: { lines, problems }, questions, choices, onChoose }) {
   return (
     <>
-      {ambiguous.map(({ sku, candidates }) => (
+      {questions.map(({ sku, candidates }) => (
         <Section key={sku} title={`Which ${candidates[0].sku} do you mean?`}>
           <View role="radiogroup" aria-label={candidates[0].sku}>
             {candidates.map((product) => (
               <Candidate
                 key={product.id}
                 product={product}
+                selected={choices[sku] === product.id}
                 onPress={() => onChoose(sku, product.id)}
               />
             ))}
