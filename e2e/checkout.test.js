@@ -10,6 +10,7 @@ import {
   saveAddress,
   textOf,
 } from './support/ordering.js';
+import { switchOffPincode } from './support/staff.js';
 import { staffWork } from './support/staff-work.js';
 
 const { shop, openApp } = await startBrowserShop();
@@ -54,7 +55,7 @@ test('check 6: delivery to Tamil Nadu shows IGST ₹1,800', async () => {
 });
 
 test('check 7: a pincode that staff switched off is not served', async () => {
-  await staff.switchOffPincode('110001');
+  await switchOffPincode(openApp, shop, '110001');
   const { app } = await checkOut([[pen, 100]]);
   await app.button('Add address').click();
   await fillAddress(app, { label: 'Delhi', line1: '1 Janpath', city: 'Delhi', pincode: '110001' });

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { startBrowserShop } from './support/harness.js';
 import { openInvoice, ordersOf, payOnPage, textOf } from './support/ordering.js';
+import { openStaffOrder, shipAsStaff } from './support/staff.js';
 import { staffWork } from './support/staff-work.js';
 
 const DEMO_ACCOUNT = { email: 'retailer@example.com', role: 'buyer', label: 'A retailer' };
@@ -69,11 +70,14 @@ test('from sign-in through 30 typed lines and payment to the invoice', async () 
 
 test('check 10: shipping needs a tracking number, then updates the timeline and notifies', async () => {
   const { app, order } = await openOrder([[pen, 100]], 'packed');
-  assert.match(await staff.ship(order), /Enter a tracking number/);
+  const desk = await openStaffOrder(openApp, shop, order);
+  await shipAsStaff(desk, '');
+  await desk.see('Enter a tracking number');
   await app.within('timeline').see('To be shipped');
   assert.equal(await app.button('Cancel order').count(), 0);
 
-  assert.equal(await staff.ship(order, 'DL-778899'), undefined);
+  await desk.field('Tracking number').fill('DL-778899');
+  await desk.button('Ship and invoice').click();
   await app.within('timeline').see('Tracking number DL-778899');
   await app.within('order-news').see(`Order ${order.number} is shipped`);
   await app.screenshot('order-shipped');

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { DAY, indianTime, iso } from '#rules/time.js';
 import { startBrowserShop, WIDE } from './support/harness.js';
-import { textOf } from './support/staff.js';
+import { screenText } from './support/staff.js';
 
 const { shop, openApp } = await startBrowserShop();
 
@@ -136,7 +136,7 @@ test('a running section shows its results, and is edited, ended and copied', asy
   const app = await openSection(section);
   await app.see('Packs claimed');
   assert.match(
-    await textOf(app),
+    await screenText(app),
     /Packs claimed 1 Packs left 4 Buyers 1 Orders 1 Value given away ₹90.00 Value of those orders ₹1,210.00/,
   );
   await app.within('giveaway').see('₹360');

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { startBrowserShop } from './support/harness.js';
-import { openStaffOrder, shipAsStaff, textOf } from './support/staff.js';
+import { openStaffOrder, shipAsStaff, screenText } from './support/staff.js';
 
 const { shop, openApp } = await startBrowserShop();
 
@@ -109,7 +109,10 @@ test('credit is approved beside the limit and what is outstanding, and the GSTIN
   });
   const app = await open(order);
   await app.see('Outstanding, with this order');
-  assert.match(await textOf(app), /Credit limit ₹20,000.00 Outstanding, with this order ₹5,900.00/);
+  assert.match(
+    await screenText(app),
+    /Credit limit ₹20,000.00 Outstanding, with this order ₹5,900.00/,
+  );
   await app.screenshot('staff-credit');
   await app.button('Correct GSTIN').click();
   await app.field('GSTIN').fill('29ABCDE1234F1ZW');
@@ -136,7 +139,7 @@ test('a raised GST rate stops shipping and names the line, and leaves a balance 
   await buyer.post(`/orders/${order.id}/accept-rate-change`, { expectedTotalPaise: 5900_00 });
   await shipAsStaff(app, 'TRK1');
   await app.button('Open invoice').waitFor();
-  assert.match(await textOf(app), /Balance due ₹650.00/);
+  assert.match(await screenText(app), /Balance due ₹650.00/);
 });
 
 test('cancelling needs a reason, and its refund stays listed until it is paid out', async () => {

@@ -3,7 +3,7 @@ import { readFile } from 'node:fs/promises';
 import { test } from 'node:test';
 import { DAY, formatMonth } from '#rules/time.js';
 import { startBrowserShop } from './support/harness.js';
-import { findPincode, switchOffPincode, textOf } from './support/staff.js';
+import { findPincode, switchOffPincode, screenText } from './support/staff.js';
 
 const { shop, openApp } = await startBrowserShop();
 
@@ -96,7 +96,7 @@ test("a month's invoices are totalled and downloaded", async () => {
   const app = await openTab('invoices');
   await app.see('Total invoiced');
   assert.match(
-    await textOf(app),
+    await screenText(app),
     /Taxable value ₹10,000.00 CGST ₹900.00 SGST ₹900.00 IGST ₹0.00 Total invoiced ₹11,800.00/,
   );
   await app.screenshot('staff-invoices');

@@ -1,13 +1,6 @@
-// What staff do while a test follows the buyer.
+// What staff do through the API while a test follows the buyer. staff.js uses their screens.
 
 export const staffWork = ({ staff, advance }) => ({
-  async switchOffPincode(code) {
-    await staff.put(`/staff/pincodes/${code}`, {
-      ...(await staff.get(`/pincodes/${code}`)),
-      active: false,
-    });
-  },
-
   editProduct: (product, fields) => staff.patch(`/staff/products/${product.id}`, fields),
 
   /** Takes an order through every status up to `to`. */

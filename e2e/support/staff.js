@@ -1,7 +1,7 @@
 // What staff do on their screens, for the tests of both sides.
 
 /** The words on screen, on one line. */
-export const textOf = async (finders) =>
+export const screenText = async (finders) =>
   (await finders.role('main').last().innerText()).replace(/\s+/g, ' ');
 
 export async function openStaffOrder(openApp, shop, order) {
