@@ -36,5 +36,8 @@ export default defineConfig([
       ...forbidImports(['**/server/**'], 'The app shares code with the server through rules/.'),
     },
   },
-  { files: ['app/test/**'], languageOptions: { globals: globals.jest } },
+  {
+    files: ['app/test/**'],
+    languageOptions: { globals: { ...globals.jest, shop: 'readonly', nodeFetch: 'readonly' } },
+  },
 ]);
