@@ -6,6 +6,7 @@ import { useSelector } from 'react-redux';
 import { OrderWatcher } from '../components/news/OrderWatcher';
 import { selectIsStaff, selectShop } from '../store/session';
 import { colors, layout } from '../styles/theme';
+import { keepPlace } from './keepPlace';
 import { linkingFor } from './links';
 import { STACK, TABS } from './screens';
 import { TabBar } from './TabBar';
@@ -18,7 +19,7 @@ const THEME = {
   colors: { ...DefaultTheme.colors, primary: colors.action, background: colors.page },
 };
 // Without the card's `flex`, a page on the web grows instead of scrolling, and lists mount every row.
-const STACK_OPTIONS = { headerShown: false, cardStyle: layout.fill };
+const STACK_OPTIONS = { headerShown: false, cardStyle: layout.fill, ...keepPlace.options };
 const TAB_OPTIONS = { headerShown: false };
 
 function useAllowed(screens) {
@@ -49,7 +50,7 @@ export function AppNavigator() {
       documentTitle={{ formatter: () => shopName }}
     >
       <OrderWatcher />
-      <Stack.Navigator screenOptions={STACK_OPTIONS}>
+      <Stack.Navigator screenOptions={STACK_OPTIONS} screenLayout={keepPlace.screenLayout}>
         <Stack.Screen name="Tabs" component={Tabs} />
         {stack.map(({ name, component }) => (
           <Stack.Screen key={name} name={name} component={component} />
