@@ -9,7 +9,7 @@ const SLACK = 2;
  */
 export function useHeadings(items) {
   const list = useRef(null);
-  const jump = useRef({ moving: null, offset: 0 });
+  const jump = useRef({ moving: null, index: 0, offset: 0 });
   const [passedId, setPassedId] = useState(null);
   const [askedId, setAskedId] = useState(null);
   const headings = useMemo(
@@ -17,26 +17,32 @@ export function useHeadings(items) {
     [items],
   );
 
-  const follow = useCallback(
-    (offset) => {
+  const reset = useCallback(() => {
+    setPassedId(null);
+    setAskedId(null);
+  }, []);
+
+  const onScroll = useCallback(
+    ({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) => {
       if (!list.current) return;
+      const offset = contentOffset.y;
       const top = offset - list.current.getFirstItemOffset() + SLACK;
-      const reached = ({ index }) => list.current.getLayout(index)?.y <= top;
-      setPassedId(offset > 0 ? headings.findLast(reached)?.id : null);
-      if (jump.current.moving) jump.current.offset = offset;
-      else if (Math.abs(offset - jump.current.offset) > SLACK) setAskedId(null);
+      const reached = headings.findLast(({ index }) => list.current.getLayout(index)?.y <= top);
+      setPassedId(offset > 0 ? reached?.id : null);
+
+      const { moving, index, offset: before } = jump.current;
+      jump.current.offset = offset;
+      // Rows are measured as they arrive, which moves the end of the list without any touch.
+      const atEnd = offset + layoutMeasurement.height >= contentSize.height - SLACK;
+      const leaving = reached?.index > index || (offset < before && !atEnd);
+      if (leaving && !moving) setAskedId(null);
     },
     [headings],
   );
 
   const listProps = useMemo(
-    () => ({
-      ref: list,
-      scrollEventThrottle: 16,
-      onScroll: (event) => follow(event.nativeEvent.contentOffset.y),
-      onLoad: () => follow(0),
-    }),
-    [follow],
+    () => ({ ref: list, scrollEventThrottle: 16, onScroll, onLoad: reset }),
+    [onScroll, reset],
   );
 
   const byId = (id) => headings.find((heading) => heading.id === id);
@@ -44,9 +50,9 @@ export function useHeadings(items) {
   async function jumpTo(id) {
     const { index } = byId(id);
     const mine = {};
-    jump.current.moving = mine;
+    Object.assign(jump.current, { moving: mine, index });
     setAskedId(id);
-    await list.current.scrollToIndex({ index });
+    await list.current.scrollToIndex({ index, animated: false });
     if (jump.current.moving === mine) jump.current.moving = null;
   }
 
