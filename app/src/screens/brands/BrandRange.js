@@ -1,4 +1,4 @@
-import { useCallback, useMemo, useState } from 'react';
+import { useCallback, useEffect, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { LastTime } from '../../components/brand/LastTime';
@@ -15,6 +15,18 @@ import { countOf } from '../../utils/text';
 import { BrandHeader } from './BrandHeader';
 
 const ALL = { key: 'all', label: 'All' };
+const DRAW_DISTANCE = 250;
+const FIRST_PAINT = { ms: 150, pills: 8, drawDistance: 0 };
+
+/** How much to draw: at first only what is in sight, and a moment later the usual amount. */
+function useFirstPaint() {
+  const [limits, setLimits] = useState(FIRST_PAINT);
+  useEffect(() => {
+    const timer = setTimeout(() => setLimits({ drawDistance: DRAW_DISTANCE }), FIRST_PAINT.ms);
+    return () => clearTimeout(timer);
+  }, []);
+  return limits;
+}
 
 const underHeadings = (groups) =>
   groups.flatMap(({ category, products }) => [
@@ -28,6 +40,7 @@ const underHeadings = (groups) =>
  */
 export function BrandRange({ brand, browse }) {
   const { view } = useProductView();
+  const limits = useFirstPaint();
   const categoriesById = useSelector(selectCategoriesById);
   const [picked, setPicked] = useState(null);
   const groups = useMemo(
@@ -48,7 +61,9 @@ export function BrandRange({ brand, browse }) {
     [view],
   );
 
-  const pills = groups.map(({ category }) => ({ key: category.id, label: category.name }));
+  const pills = groups
+    .slice(0, limits.pills)
+    .map(({ category }) => ({ key: category.id, label: category.name }));
   const strip = browse.sort
     ? {
         pills: [ALL, ...pills],
@@ -76,6 +91,7 @@ export function BrandRange({ brand, browse }) {
             resetKey={browse.choiceKey + only?.category.id}
             renderHeading={renderHeading}
             ListHeaderComponent={header}
+            drawDistance={limits.drawDistance}
             showSku
             Extra={LastTime}
             {...listProps}
