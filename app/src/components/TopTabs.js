@@ -12,6 +12,7 @@ export function TopTabs({ tabs, selectedKey, onSelect }) {
       <ScrollView
         ref={strip}
         horizontal
+        keyboardShouldPersistTaps="handled"
         showsHorizontalScrollIndicator={false}
         contentContainerStyle={styles.strip}
       >

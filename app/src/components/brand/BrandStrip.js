@@ -15,6 +15,7 @@ export function BrandStrip({ brands, noteOf, style, testID }) {
     <ScrollView
       testID={testID}
       horizontal
+      keyboardShouldPersistTaps="handled"
       showsHorizontalScrollIndicator={wide}
       style={styles.strip}
       contentContainerStyle={[styles.tiles, style]}

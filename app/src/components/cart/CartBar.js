@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { formatRupees } from '#rules/money.js';
 import { useGo } from '../../hooks/useGo';
+import { useKeyboardShown } from '../../hooks/useKeyboardShown';
 import { selectBrandSubtotal, selectCart, selectCartCount } from '../../store/cartSelectors';
 import { colors, layout, radius, shadow, space } from '../../styles/theme';
 import { countOf } from '../../utils/text';
@@ -15,7 +16,9 @@ export function CartBar({ brandId }) {
   const count = useSelector(selectCartCount);
   const subtotalPaise = useSelector((state) => selectCart(state).subtotalPaise);
   const brandPaise = useSelector((state) => (brandId ? selectBrandSubtotal(state, brandId) : 0));
-  if (count === 0) return null;
+  // A phone scrolls the field being typed in to just above the keyboard, where the bar would hide it.
+  const keyboardShown = useKeyboardShown();
+  if (count === 0 || keyboardShown) return null;
   return (
     <View style={styles.place}>
       <View testID="cart-bar" style={[layout.column, styles.bar]}>

@@ -1,6 +1,6 @@
 import { Picker as NativePicker } from '@react-native-picker/picker';
 import { useState } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import { Keyboard, Platform, StyleSheet, View } from 'react-native';
 import { colors, layout, size, space } from '../../styles/theme';
 import { Dialog } from '../Dialog';
 import { Icon } from '../Icon';
@@ -21,28 +21,31 @@ export function Picker({
   hint,
   style,
 }) {
-  const [open, setOpen] = useState(false);
+  // Where the wheel stands while it is open. It reports every stop, so only closing it chooses.
+  const [wheel, setWheel] = useState(null);
   const choices = options.map((option) =>
     typeof option === 'string' ? { value: option, label: option } : option,
   );
   const chosen = choices.find((choice) => choice.value === value);
-  const picker = (pickerStyle) => (
-    <NativePicker
-      aria-label={label}
-      selectedValue={chosen ? String(value) : NONE}
-      onValueChange={(picked) =>
-        onChange(choices.find((choice) => String(choice.value) === picked)?.value ?? null)
-      }
-      itemStyle={styles.wheel}
-      style={pickerStyle}
-    >
+  const selected = chosen ? String(value) : NONE;
+  const choose = (picked) =>
+    onChange(choices.find((choice) => String(choice.value) === picked)?.value ?? null);
+  const picker = (props) => (
+    <NativePicker aria-label={label} itemStyle={styles.wheel} {...props}>
       <NativePicker.Item label={placeholder} value={NONE} />
       {choices.map((choice) => (
         <NativePicker.Item key={choice.value} label={choice.label} value={String(choice.value)} />
       ))}
     </NativePicker>
   );
-  const close = () => setOpen(false);
+  function open() {
+    Keyboard.dismiss();
+    setWheel(selected);
+  }
+  function close() {
+    setWheel(null);
+    if (wheel !== selected) choose(wheel);
+  }
 
   return (
     <Labelled label={label} error={error} hint={hint} style={style}>
@@ -50,18 +53,20 @@ export function Picker({
         // On iOS the picker is a tall wheel, so it opens from a field.
         <Touchable
           label={`${label}: ${chosen?.label ?? placeholder}`}
-          onPress={() => setOpen(true)}
+          onPress={open}
           style={[inputStyle(error), layout.spread]}
         >
           <Text tone={chosen ? 'ink' : 'muted'}>{chosen?.label ?? placeholder}</Text>
           <Icon name="chevron-down" size={18} tone="muted" />
         </Touchable>
       ) : (
-        <View style={[inputStyle(error), styles.frame]}>{picker(styles.menu)}</View>
+        <View style={[inputStyle(error), styles.frame]}>
+          {picker({ selectedValue: selected, onValueChange: choose, style: styles.menu })}
+        </View>
       )}
-      {open && (
+      {wheel !== null && (
         <Dialog title={label} onClose={close} actions={[{ title: 'Done', onPress: close }]}>
-          {picker()}
+          {picker({ selectedValue: wheel, onValueChange: setWheel })}
         </Dialog>
       )}
     </Labelled>

@@ -1,5 +1,5 @@
 import { useContext, useEffect, useRef, useState } from 'react';
-import { Platform, StyleSheet, TextInput, View } from 'react-native';
+import { Keyboard, Platform, StyleSheet, TextInput, View } from 'react-native';
 import { snapQty, stepDown, stepUp } from '#rules/quantities.js';
 import { useToast } from '../../hooks/useToast';
 import { haptics } from '../../services/haptics';
@@ -51,6 +51,14 @@ export function QuantityStepper({ product, offers, qty, onChange, disabled, eage
       if (field.isFocused()) field.blur();
     };
   }, [order, product.id, disabled]);
+
+  // Android's Back puts the keyboard away without leaving the field.
+  const typing = draft !== null;
+  useEffect(() => {
+    if (!typing) return undefined;
+    const hidden = Keyboard.addListener('keyboardDidHide', () => pending.current?.());
+    return () => hidden.remove();
+  }, [typing]);
 
   function step(next) {
     onChange(next(product, commit(), offers));
