@@ -14,7 +14,7 @@ const SHIPPED_AS_SOURCE = [
 function project(platform) {
   const { watchPlugins, ...preset } = require(`jest-expo/${platform}/jest-preset`);
   const scripts = '\\.[jt]sx?$';
-  const [babel, options] = preset.transform[scripts];
+  const [, options] = preset.transform[scripts];
   return {
     ...preset,
     roots: ['<rootDir>/test'],
@@ -25,7 +25,7 @@ function project(platform) {
     moduleNameMapper: { ...preset.moduleNameMapper, '^#rules/(.*)': '<rootDir>/../rules/$1' },
     transform: {
       ...preset.transform,
-      [scripts]: [babel, { ...options, plugins: ['dynamic-import-node'] }],
+      [scripts]: ['<rootDir>/test/support/transformer.js', options],
     },
     transformIgnorePatterns: [
       `/node_modules/(?!${SHIPPED_AS_SOURCE.join('|')})`,

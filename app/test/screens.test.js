@@ -15,7 +15,9 @@ import {
   gone,
   labelled,
   openApp,
+  pick,
   see,
+  showKeyboard,
   tap,
   type,
   words,
@@ -137,6 +139,24 @@ test('Back asks before typing is lost, and number pads have a Done key', async (
   await goBack();
   await tap('Discard');
   await gone('Business Profile');
+});
+
+test('the cart bar makes way for the keyboard, and putting that away takes what was typed', async () => {
+  await openApp({ as: buyer, link: `brands/${params.brandId}` });
+  await see('1 item');
+  showKeyboard(true);
+  await gone('View cart');
+  await type('Quantity of Pen 2', '30');
+  showKeyboard(false);
+  await see('2 items');
+});
+
+test('a picker in a dialog takes only what was finally chosen', async () => {
+  await openApp({ as: shop.staff, link: 'staff?tab=pincodes' });
+  await tap(/^Add/);
+  await pick('Other states (optional)', 'Goa');
+  await labelled('Remove Goa');
+  expect(screen.getAllByLabelText(/^Remove /)).toHaveLength(1);
 });
 
 test("staff set an offer's end with the phone's own pickers", async () => {

@@ -66,7 +66,7 @@ export async function setQty(product, qty) {
 
 /** Chooses on iOS's wheel, which opens in a dialog, or from Android's menu. */
 export async function pick(label, option) {
-  if (Platform.OS === 'ios') await tap(new RegExp(`^${label}: `));
+  if (Platform.OS === 'ios') await tap(new RegExp(`^${label.replace(/[()]/g, '\\$&')}: `));
   const picker = await find(
     () => screen.root.findAll(({ props }) => props['aria-label'] === label && props.itemStyle),
     `${label} picker`,
@@ -75,8 +75,11 @@ export async function pick(label, option) {
   const index = native.props.items.findIndex((item) => item.label === option);
   if (Platform.OS === 'android') fireEvent(native, 'select', { nativeEvent: { position: index } });
   else {
-    const nativeEvent = { newValue: native.props.items[index].value, newIndex: index };
-    fireEvent(native, 'change', { nativeEvent });
+    // The wheel stops on the last item on its way.
+    for (const newIndex of [native.props.items.length - 1, index]) {
+      const nativeEvent = { newValue: native.props.items[newIndex].value, newIndex };
+      fireEvent(native, 'change', { nativeEvent });
+    }
     await tap('Done');
   }
 }
@@ -119,6 +122,11 @@ export const followLink = (link) =>
 /** Android's own back button, or the header's on an iPhone. */
 export const goBack = () =>
   Platform.OS === 'android' ? DeviceEventEmitter.emit('hardwareBackPress') : tap('Back');
+
+export function showKeyboard(shown) {
+  const endCoordinates = { screenX: 0, screenY: 500, width: 390, height: 344 };
+  DeviceEventEmitter.emit(shown ? 'keyboardDidShow' : 'keyboardDidHide', { endCoordinates });
+}
 
 const announceNetwork = () => NetInfo.addEventListener.mock.lastCall?.[0]({});
 
