@@ -3,7 +3,7 @@ import { afterEach, test } from 'node:test';
 import { DAY, formatDateTime, HOUR, iso } from '#rules/time.js';
 import { readPageTexts } from '../server/pdf/read-text.js';
 import { startBrowserShop } from './support/harness.js';
-import { addRupeePen, endSections, letTimePass, wordsIn } from './support/offers.js';
+import { addRupeePen, endSections, wordsIn } from './support/offers.js';
 
 const { shop, openApp } = await startBrowserShop();
 const register = await shop.addProduct({ name: 'Long Register', unitPricePaise: 500_00 });
@@ -52,7 +52,10 @@ test('from Home to an invoice with both price lines, and a reorder at the usual 
   await app.button('Download invoice').click();
   const pdf = await (await fetch((await asked).url())).arrayBuffer();
   const invoice = (await readPageTexts(new Uint8Array(pdf))).join(' ').replace(/\s+/g, ' ');
-  assert.match(invoice, /Journey Pen.* 10 PCS 1\.00 10\.00 .*Journey Pen.* 40 PCS 8\.50 340\.00 /);
+  assert.match(
+    invoice,
+    /Journey Pen.* 10 PCS 1 pack 1\.00 10\.00 .*Journey Pen.* 40 PCS 4 packs 8\.50 340\.00 /,
+  );
   assert.match(await wordsIn(app.within(`order-line-${pen.id}`)), bothLines);
 
   await endSections(shop);
@@ -67,7 +70,7 @@ test('one tap claims a pack and another gives it back', async () => {
   const plenty = await addRupeePen(shop, 'Plenty Pen');
   await shop.addSection([pen, plenty], { maxPacksPerBuyer: 2, allocationPacks: { [pen.id]: 4 } });
   const app = await openSection();
-  await app.see('up to 1 pack per order and 2 packs per buyer of each product.');
+  await app.see('up to 1 pack per order and 2 packs per buyer.');
   await app.see('A claim is secured only when you place the order.');
   assert.match(
     await wordsIn(cardOf(app, pen)),
@@ -192,9 +195,14 @@ test('a section is previewed, opens by itself and closes by itself', async () =>
   await app.role('link', `Coming soon: Noon, from ${formatDateTime(start)}`).click();
   await cardOf(app, pen).see('Not open yet');
 
-  await letTimePass(shop, app, start);
+  shop.clock.set(start);
   await app.button('Claim Timed Pen').waitFor();
-  await letTimePass(shop, app, start + HOUR);
+
+  // Offline, only the app's own timer can close it.
+  shop.clock.set(start + HOUR - 15_000);
+  await app.page.reload();
+  await app.see('Ends in 0h 00m');
+  await app.context.setOffline(true);
   await app.see('Noon has ended. No ₹1 offers right now.');
   await cardOf(app, pen).see('Ended');
   await app.screenshot('one-rupee-ended');

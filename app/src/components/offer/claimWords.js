@@ -17,6 +17,6 @@ export function termsOf({ maxQtyPerOrder, maxPacksPerBuyer }) {
     maxQtyPerOrder && `${formatPacks(maxQtyPerOrder)} per order`,
     maxPacksPerBuyer && `${formatPacks(maxPacksPerBuyer)} per buyer`,
   ].filter(Boolean);
-  const limit = limits.length > 0 ? `, up to ${limits.join(' and ')} of each product` : '';
-  return `Pay ₹1 + GST for every piece${limit}.`;
+  const limit = limits.length > 0 ? `, up to ${limits.join(' and ')}` : '';
+  return `Each product is ₹1 a piece + GST${limit}.`;
 }

@@ -100,7 +100,7 @@ export const ClaimCard = memo(function ClaimCard({ product, section, phase }) {
       />
       {claim.mixed && entry.lines.length > 0 && (
         <Text variant="caption" tone={held ? 'rupee' : 'neutral'} bold>
-          In your cart: {formatParts(entry.lines)}
+          {`In your cart:\n${formatParts(entry.lines)}`}
         </Text>
       )}
       {entry?.violation && (

@@ -16,11 +16,11 @@ const CLOSED = {
   cheaper: { icon: 'pricetag-outline', label: 'No claim needed' },
 };
 
-function Held({ detail }) {
+function Held({ title, detail }) {
   return (
     <View style={styles.words}>
       <Text variant="label" tone="rupee" center>
-        In your cart
+        {title}
       </Text>
       <Text variant="caption" tone="neutral" center>
         {detail}
@@ -55,14 +55,14 @@ export function ClaimControl({ product, claim: { state, packs, limit, mixed }, l
     return (
       <Touchable label={giveBackLabel} onPress={giveBack} style={[styles.control, styles.held]}>
         <Icon name="checkmark-circle" tone="rupee" />
-        <Held detail="Tap to give back" />
+        <Held title="In your cart" detail="Tap to give back" />
       </Touchable>
     );
   }
   return (
     <View style={[styles.control, styles.held, styles.several]}>
       <IconButton icon="remove" tone="rupee" label={giveBackLabel} onPress={giveBack} />
-      <Held detail={`${formatCount(packs)} of ${formatCount(limit)}`} />
+      <Held title={`${formatCount(packs)} of ${formatCount(limit)}`} detail="In your cart" />
       <IconButton
         icon="add"
         tone="rupee"
