@@ -82,7 +82,11 @@ test('a swipe turns the carousel without opening anything, and a tap opens the s
     .boundingBox();
   await app.page.mouse.move(x + width - 40, y + height / 2);
   await app.page.mouse.down();
-  await app.page.mouse.move(x + 40, y + height / 2, { steps: 12 });
+  // The carousel turns on speed, which it can measure only from moves that take time.
+  for (let left = width - 70; left > 40; left -= 30) {
+    await app.page.waitForTimeout(16);
+    await app.page.mouse.move(x + left, y + height / 2);
+  }
   await app.page.mouse.up();
   const tile = shelf.role('link', /Eraser 4/).and(app.page.locator('[tabindex="0"]'));
   await tile.waitFor();
