@@ -1,0 +1,129 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { readPageTexts } from '../server/pdf/read-text.js';
+import { pdfOf } from '../server/test/support/pdf.js';
+import { startBrowserShop } from './support/harness.js';
+import { chooseFile, fillIn } from './support/staff-catalogue.js';
+
+const { shop, openApp } = await startBrowserShop();
+
+const pen = (rate) => ({ sku: `KP-${rate}`, name: `Glide Pen ${rate}`, rate, qty: 20 });
+const pencil = (rate) => ({ sku: `KL-0${rate}`, name: `Sketch Pencil ${rate}`, rate, qty: 50 });
+const PENS = [10, 11, 12, 13, 14, 15].map(pen);
+const PENCILS = [5, 6, 7, 8].map(pencil);
+const ON_PAGE_TWO = [...PENS, ...PENCILS];
+const ON_PAGE_THREE = pen(100);
+
+const rows = (products, hsn, gst) =>
+  products.map(({ sku, name, rate }) =>
+    [sku, name, hsn, gst, `Rs. ${2 * rate}/-`, `₹ ${rate}.00`, 'Box of 10', '1,000'].join(';'),
+  );
+const PRICE_LIST = [
+  '\uFEFFKestrel dealer price list',
+  '',
+  'Item Code;Item Name;HSN/SAC;GST Rate;M.R.P.;Rate;Pack;Stock',
+  ...rows([...PENS, ON_PAGE_THREE], '9608 10', '18%'),
+  ...rows(PENCILS, '9609 10', '12%'),
+].join('\r\n');
+
+async function bringInBrand(staff) {
+  await staff.tab('Staff').click();
+  await staff.tab('Catalogue').click();
+  await staff.button('Add a brand').click();
+  await staff.field('Brand name').fill('Kestrel');
+  await staff.button('Save').click();
+
+  await staff.button('Import a price list').click();
+  await chooseFile(staff, 'kestrel.csv', PRICE_LIST);
+  await staff.field('Category for new products that have none').selectOption('gel-pens');
+  await staff.see('So Glide Pen 10 costs ₹10.00 a piece, ₹100.00 a pack of 10');
+  await staff.screenshot('new-brand-import');
+  await staff.button('Import 11 products').click();
+  await staff.button('Done').click();
+
+  const page = (products) => products.map(({ sku, name }) => `${sku}  ${name}`).join('\n');
+  const pdf = await pdfOf(['Kestrel 2027', page(ON_PAGE_TWO), page([ON_PAGE_THREE])]);
+  await staff.button('Add a catalogue').click();
+  await fillIn(staff, { Title: 'Writing range', 'Edition (optional)': '2027' });
+  await chooseFile(staff, 'kestrel.pdf', pdf);
+  await staff.button('Upload').click();
+  await staff.button('On a page (11)').waitFor();
+  await staff.screenshot('new-brand-catalogue');
+}
+
+async function orderFromPageTwo(buyer) {
+  await buyer.tab('Brands').click();
+  await buyer.button('Search brands').click();
+  await buyer.field('Search brands').fill('kestral');
+  await buyer.within('brand-directory').text('Kestrel').click();
+  await buyer.button('Order by page from Writing range 2027').click();
+  await buyer.text('Page 2').click();
+  await buyer.heading('Page 2').waitFor();
+
+  const link = buyer.page.url();
+  for (const product of ON_PAGE_TWO) {
+    await buyer.setQty(product, product.qty);
+    await buyer.within('page-products').field(`Quantity of ${product.name}`).hover();
+    await buyer.page.mouse.wheel(0, 150);
+  }
+  await buyer.within('cart-bar').see('₹2,800.00 + GST · 10 items');
+  assert.equal(buyer.page.url(), link);
+  assert.equal(await buyer.field(`Quantity of ${ON_PAGE_THREE.name}`).count(), 0);
+  await buyer.screenshot('new-brand-page');
+
+  await buyer.button('View cart').click();
+  await buyer.button('Checkout').click();
+  await buyer.role('radio', /Credit/).click();
+  await buyer.button('Place order').click();
+  await buyer.button('View order').click();
+}
+
+async function shipTheOrder(staff) {
+  await staff.goto('staff?tab=orders');
+  await staff.text('Corner Stationers').click();
+  for (const step of ['Approve credit', 'Mark packed', 'Mark shipped'])
+    await staff.button(step).click();
+  await staff.field('Tracking number').fill('DL123456789');
+  await staff.button('Ship and invoice').click();
+  await staff.button('Mark delivered').waitFor();
+}
+
+async function downloadInvoice(buyer) {
+  await buyer.page.reload();
+  const [request] = await Promise.all([
+    buyer.context.waitForEvent('request', (sent) => sent.url().includes('/invoice')),
+    buyer.button('Download invoice').click(),
+  ]);
+  const pages = await readPageTexts(await (await fetch(request.url())).arrayBuffer());
+  return pages.join(' ').replace(/\s+/g, ' ');
+}
+
+test('staff bring in a brand, and a buyer orders a page of it and gets the right invoice', async () => {
+  const staff = await openApp({ as: shop.staff });
+  await bringInBrand(staff);
+  const buyer = await openApp({ as: await shop.addBuyer({ creditLimitPaise: 10_000_00 }) });
+  await orderFromPageTwo(buyer);
+  await shipTheOrder(staff);
+  const invoice = await downloadInvoice(buyer);
+
+  const inRupees = (amount) => amount.toFixed(2);
+  const lineOf = (hsn, halfRate) => (product) => {
+    const { name, sku, qty, rate } = product;
+    const tax = `${inRupees((qty * rate * halfRate) / 100)} @ ${halfRate}%`;
+    return `${name} SKU ${sku} ${hsn} ${qty} PCS ${qty / 10} packs ${inRupees(rate)} ${inRupees(qty * rate)} ${tax} ${tax}`;
+  };
+  // Each of CGST and SGST is 9% of ₹1,500, 6% of ₹1,300, and ₹9.86 inside the ₹150 for delivery.
+  const expected = [
+    'Tax Invoice',
+    'GSTIN: 29ABCDE1234F1Z5',
+    ...PENS.map(lineOf('960810', 9)),
+    ...PENCILS.map(lineOf('960910', 6)),
+    'Goods, before tax ₹2,800.00',
+    'Delivery, before tax ₹130.28',
+    'CGST ₹222.86',
+    'SGST ₹222.86',
+    'Grand total ₹3,376.00',
+  ];
+  for (const words of expected) assert.ok(invoice.includes(words), `${words} is not in ${invoice}`);
+  assert.equal(invoice.match(/SKU /g).length, 10);
+});
