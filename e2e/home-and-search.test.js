@@ -80,14 +80,17 @@ test('a swipe turns the carousel without opening anything, and a tap opens the s
   const { x, y, width, height } = await shelf.scope
     .getByTestId('carousel-content-container')
     .boundingBox();
-  await app.page.mouse.move(x + width - 40, y + height / 2);
-  await app.page.mouse.down();
-  // The carousel turns on speed, which it can measure only from moves that take time.
-  for (let left = width - 70; left > 40; left -= 30) {
-    await app.page.waitForTimeout(16);
-    await app.page.mouse.move(x + left, y + height / 2);
+  async function dragSlowly(from, to) {
+    await app.page.mouse.move(x + from, y + height / 2);
+    await app.page.mouse.down();
+    await app.page.mouse.move(x + to, y + height / 2, { steps: 12 });
+    await app.page.waitForTimeout(300);
+    await app.page.mouse.move(x + to - 1, y + height / 2);
+    await app.page.mouse.up();
+    await app.page.waitForTimeout(500);
   }
-  await app.page.mouse.up();
+  await dragSlowly(40, width - 40);
+  await dragSlowly(width - 40, 40);
   const tile = shelf.role('link', /Eraser 4/).and(app.page.locator('[tabindex="0"]'));
   await tile.waitFor();
   assert.equal(new URL(app.page.url()).pathname.replace(/\/$/, ''), '/app');
