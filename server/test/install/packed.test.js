@@ -34,12 +34,17 @@ test('installed outside the checkout, `stationery demo` serves the whole shop', 
   const { url } = await startServer('demo', {}, options);
   const { anyone, addBuyer, addProduct, advance } = await actorsFor(url);
 
-  const page = String(await anyone.get('/'));
-  const [, script] = /<script src="([^"]+)"/.exec(page);
-  const bundle = String(await anyone.get(script));
-  const assets = [...bundle.matchAll(/"(\/app\/[^"]+\.(?:ttf|png|js))"/g)].map(([, file]) => file);
-  assert.ok(assets.some((file) => file.endsWith('.ttf')));
-  for (const file of assets) await anyone.get(file);
+  // The set grows as it is walked: the page names scripts, which name more scripts, fonts and pictures.
+  const files = new Set(['/']);
+  for (const file of files) {
+    const text = String(await anyone.get(file));
+    for (const [, named] of text.matchAll(/"(\/app\/[^"]+\.(?:ttf|png|js))"/g)) files.add(named);
+  }
+  for (const kind of ['.js', '.ttf'])
+    assert.ok(
+      [...files].some((file) => file.endsWith(kind)),
+      kind,
+    );
 
   const buyer = await addBuyer();
   const [found] = (await buyer.get('/products?q=blue pen for exams')).items;
