@@ -1,5 +1,5 @@
 // Filtering, counting and sorting of product lists, for the API and for the app's cached catalogue.
-import { marginPct, stockLevel } from './products.js';
+import { isOutOfStock, marginPct } from './products.js';
 
 export const SORTS = ['price', '-price', 'margin', '-margin'];
 
@@ -13,8 +13,17 @@ export const PRICE_BANDS = [
 
 const ownPrice = (product) => product.unitPricePaise;
 
-const inBand = (price, { minPricePaise = 0, maxPricePaise = Infinity }) =>
-  price >= minPricePaise && price <= maxPricePaise;
+function bandOf(price) {
+  let index = PRICE_BANDS.length - 1;
+  while (price < PRICE_BANDS[index].minPricePaise) index--;
+  return index;
+}
+
+function countOf(products, test) {
+  let count = 0;
+  for (const product of products) if (test(product)) count++;
+  return count;
+}
 
 /** A category's id with those of all categories under it. */
 export function categoryFamily(categories, categoryId) {
@@ -45,26 +54,26 @@ export function sortProducts(products, sort, priceOf = ownPrice) {
 export function filterProducts(products, filters, { priceOf = ownPrice, flags = {} } = {}) {
   const tests = Object.entries({
     eco: (product) => product.eco,
-    inStock: (product) => stockLevel(product) !== 'out',
+    inStock: (product) => !isOutOfStock(product),
     ...flags,
   });
-  const required = tests.filter(([name]) => filters[name]).map(([, test]) => test);
+  const { brandId, minPricePaise = 0, maxPricePaise = Infinity } = filters;
+  const flagged = tests.reduce(
+    (kept, [name, test]) => (filters[name] ? kept.filter(test) : kept),
+    products,
+  );
   const items = [];
   const brands = new Map();
   const priceBands = PRICE_BANDS.map((band) => ({ ...band, count: 0 }));
-  const flagCounts = tests.map(() => 0);
-  for (const product of products) {
-    if (!required.every((test) => test(product))) continue;
+  for (const product of flagged) {
     const price = priceOf(product);
-    const priceFits = inBand(price, filters);
-    const brandFits = !filters.brandId || product.brandId === filters.brandId;
+    const priceFits = price >= minPricePaise && price <= maxPricePaise;
+    const brandFits = !brandId || product.brandId === brandId;
     if (priceFits) brands.set(product.brandId, (brands.get(product.brandId) ?? 0) + 1);
-    if (brandFits) priceBands.find((band) => inBand(price, band)).count++;
-    if (!priceFits || !brandFits) continue;
-    items.push(product);
-    tests.forEach(([, test], index) => test(product) && flagCounts[index]++);
+    if (brandFits) priceBands[bandOf(price)].count++;
+    if (priceFits && brandFits) items.push(product);
   }
   const counts = { brands: Object.fromEntries(brands), priceBands };
-  tests.forEach(([name], index) => (counts[name] = flagCounts[index]));
+  for (const [name, test] of tests) counts[name] = countOf(items, test);
   return { items, counts };
 }

@@ -29,9 +29,12 @@ export const minimumQty = (product) => wholePacks(product, product.minOrderQty);
 /** The stock that fills whole packs. */
 export const sellableQty = (product) => product.stock - (product.stock % product.packSize);
 
-/** 'out', 'low' or 'in'. Stock under the product's minimum cannot be ordered, so it is 'out'. */
+/** Stock under the product's minimum cannot be ordered. */
+export const isOutOfStock = (product) => product.stock < minimumQty(product);
+
+/** 'out', 'low' or 'in'. */
 export function stockLevel(product) {
-  if (product.stock < minimumQty(product)) return 'out';
+  if (isOutOfStock(product)) return 'out';
   return product.stock <= LOW_STOCK_PACKS * product.packSize ? 'low' : 'in';
 }
 

@@ -8,6 +8,7 @@ import { cartRoutes } from './cart/routes.js';
 import { catalogueRoutes } from './catalogue/routes.js';
 import { staffCatalogueRoutes } from './catalogue/staff-routes.js';
 import { guardRoutes } from './http/access.js';
+import { compressAnswers } from './http/compression.js';
 import { sendError } from './http/errors.js';
 import { publishOpenApi } from './http/openapi.js';
 import { protect } from './http/protection.js';
@@ -71,8 +72,14 @@ export async function buildApp(shop, { serializerCompiler = () => JSON.stringify
     frameworkErrors: sendError,
     requestTimeout: 300_000,
     return503OnClosing: false,
+    // Given here, so that Fastify does not load its own compilers at the start.
+    schemaController: {
+      compilersFactory: {
+        buildValidator: () => validatorCompiler,
+        buildSerializer: () => serializerCompiler,
+      },
+    },
   });
-  app.setValidatorCompiler(validatorCompiler).setSerializerCompiler(serializerCompiler);
   app.setErrorHandler(sendError);
   app.setNotFoundHandler((request, reply) => sendError(notFound('address'), request, reply));
   readJson(app);
@@ -100,6 +107,7 @@ export async function buildApp(shop, { serializerCompiler = () => JSON.stringify
   });
 
   await protect(app, shop);
+  compressAnswers(app);
   stopGracefully(app);
   guardRoutes(app, shop);
   await publishOpenApi(app);

@@ -43,7 +43,9 @@ export async function listBuyers(db, query) {
     .limit(query.limit)
     .offset(query.cursor)
     .execute();
-  return page(rows.map(asBuyer), await countRows(matching), query);
+  const everyone = !query.q && query.creditApproved === undefined;
+  const total = await countRows(everyone ? db.selectFrom('users') : matching);
+  return page(rows.map(asBuyer), total, query);
 }
 
 export const setCredit = (shop, userId, changes) =>

@@ -2,7 +2,8 @@ import { editCart, MAX_CART_LINES, priceCart } from '#rules/cart.js';
 import { formatCount } from '#rules/money.js';
 import { liveSections } from '#rules/offers.js';
 import { planReorder } from '#rules/reorder.js';
-import { upsert } from '../db/rows.js';
+import { prepared } from '../db/prepared.js';
+import { upsertQuery } from '../db/rows.js';
 import { withClaims } from '../offers/claims.js';
 import { refusal } from '../refusal.js';
 import { readShopper } from './shopper.js';
@@ -12,16 +13,14 @@ export async function marketFor(shop, db, shopper, lines) {
   const now = shop.now();
   const { seller } = shop.settings;
   const live = liveSections([...shop.catalogue.sections.values()], now);
-  const isOffered = (section, productId) => Object.hasOwn(section.offerPricePaise, productId);
-  const offered = [...new Set(lines.map((line) => line.productId))].filter((id) =>
-    live.some((section) => isOffered(section, id)),
+  const sections = live.filter(({ offerPricePaise }) =>
+    lines.some(({ productId }) => Object.hasOwn(offerPricePaise, productId)),
   );
-  const sections = live.filter((section) => offered.some((id) => isOffered(section, id)));
   const deliveryState = shopper.address?.state ?? seller.state;
   return {
     now,
     productOf: shop.catalogue.productOf,
-    sections: await withClaims(db, sections, shopper.buyer, offered),
+    sections: await withClaims(db, sections, shopper.buyer),
     deliveryState,
     sameState: deliveryState === seller.state,
   };
@@ -34,8 +33,10 @@ const priced = (cart, market) => ({
   sameState: market.sameState,
 });
 
+const upsertCart = prepared((db, row) => upsertQuery(db, 'carts', 'userId', [row]));
+
 export const storeCart = (tx, userId, { version, items }) =>
-  upsert(tx, 'carts', 'userId', [{ userId, version, items: JSON.stringify(items) }]);
+  upsertCart(tx.db, { userId, version, items: JSON.stringify(items) });
 
 export async function readCart(shop, userId, choices) {
   await shop.store.catchUp();

@@ -1,13 +1,10 @@
 import { deliveryStateOf } from '#rules/delivery.js';
+import { prepared } from '../db/prepared.js';
 import { pincodeCodec } from '../pincodes/pincodes.js';
 import { notFound } from '../refusal.js';
 
-/**
- * All that pricing a cart and placing an order need to know of an account, in one query. `address`
- * is the one asked for or else the billing one, and is null for an account without a profile.
- */
-export async function readShopper(db, userId, { addressId, gstin } = {}) {
-  const row = await db
+const shopperRows = prepared((db, userId, addressId) =>
+  db
     .selectFrom('users')
     .leftJoin('profiles', 'profiles.userId', 'users.id')
     .leftJoin('carts', 'carts.userId', 'users.id')
@@ -38,8 +35,15 @@ export async function readShopper(db, userId, { addressId, gstin } = {}) {
       'deliveryDays',
       'active',
     ])
-    .where('users.id', '=', userId)
-    .executeTakeFirst();
+    .where('users.id', '=', userId),
+);
+
+/**
+ * All that pricing a cart and placing an order need to know of an account, in one query. `address`
+ * is the one asked for or else the billing one, and is null for an account without a profile.
+ */
+export async function readShopper(db, userId, { addressId, gstin } = {}) {
+  const [row] = await shopperRows(db, userId, addressId ?? undefined);
   if (addressId && !row.addressId) throw notFound('address');
 
   const { label, line1, line2, city, pincode, otherStates, deliveryDays, active } = row;

@@ -1,9 +1,16 @@
 // The whole catalogue is held in memory and follows the database, so browsing asks it nothing.
 import { asSold } from '#rules/products.js';
 import { sectionFromRow } from '../offers/records.js';
-import { productFromRow, recordFromRow } from './records.js';
+import { recordFromRow, sharingProductReader } from './records.js';
 
 const LOAD_BATCH = 2000;
+
+const READERS = {
+  categories: () => recordFromRow,
+  brands: () => recordFromRow,
+  products: sharingProductReader,
+  sections: () => sectionFromRow,
+};
 
 async function loadTable(db, table, apply) {
   for (let after = ''; ;) {
@@ -32,36 +39,30 @@ export async function openCatalogue(store) {
     sections: new Map(),
   };
   const { brands, products } = tables;
-  const revisions = {
+  // By id: the `revision` of a record's last change and, for a product, the `editRevision`.
+  const versions = {
     categories: new Map(),
     brands: new Map(),
     products: new Map(),
     sections: new Map(),
   };
-  const editRevisions = new Map();
   const listeners = [];
   const views = new Map();
 
-  const read = {
-    categories: recordFromRow,
-    brands: recordFromRow,
-    products: productFromRow,
-    sections: sectionFromRow,
-  };
-
   function apply(table, rows) {
+    const read = READERS[table]();
     const edited = [];
     for (const row of rows) {
-      revisions[table].set(row.id, row.revision);
-      if (table === 'products') {
-        if (editRevisions.get(row.id) === row.editRevision) {
-          products.get(row.id).stock = row.stock;
-          continue;
-        }
-        editRevisions.set(row.id, row.editRevision);
+      const { id, revision, editRevision } = row;
+      const version = versions[table].get(id);
+      if (table === 'products' && version?.editRevision === editRevision) {
+        version.revision = revision;
+        products.get(id).stock = row.stock;
+        continue;
       }
-      const record = read[table](row);
-      tables[table].set(row.id, record);
+      versions[table].set(id, { id, revision, editRevision });
+      const record = read(row);
+      tables[table].set(id, record);
       edited.push(record);
     }
     if (edited.length === 0 || table === 'sections') return;
@@ -94,8 +95,7 @@ export async function openCatalogue(store) {
 
   return {
     ...tables,
-    revisions,
-    editRevisions,
+    versions,
     isListed,
     view,
     all,

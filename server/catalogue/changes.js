@@ -6,24 +6,23 @@ const PAGE_SIZE = 4000;
  */
 export async function catalogueChanges({ catalogue, store }, { since, cursor = '' }) {
   await store.catchUp();
+  const { versions } = catalogue;
   const changed = (table) =>
     cursor
       ? []
-      : [...catalogue[table].values()].filter(
-          ({ id }) => catalogue.revisions[table].get(id) > since,
-        );
+      : [...catalogue[table].values()].filter(({ id }) => versions[table].get(id).revision > since);
   const pending = catalogue
-    .all()
-    .filter(({ id }) => id > cursor && catalogue.revisions.products.get(id) > since);
+    .view('versions', () => catalogue.all().map(({ id }) => versions.products.get(id)))
+    .filter(({ id, revision }) => revision > since && id > cursor);
   const sent = pending.slice(0, PAGE_SIZE);
-  const edited = ({ id }) => catalogue.editRevisions.get(id) > since;
+  const sentWhere = (test) => sent.filter(test).map(({ id }) => catalogue.products.get(id));
   return {
     revision: store.revision,
     categories: changed('categories'),
     brands: changed('brands'),
-    products: sent.filter(edited),
+    products: sentWhere(({ editRevision }) => editRevision > since),
     stock: Object.fromEntries(
-      sent.filter((product) => !edited(product)).map(({ id, stock }) => [id, stock]),
+      sentWhere(({ editRevision }) => editRevision <= since).map(({ id, stock }) => [id, stock]),
     ),
     nextCursor: pending.length > PAGE_SIZE ? sent.at(-1).id : null,
   };

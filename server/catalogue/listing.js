@@ -22,9 +22,11 @@ async function candidates(shop, { q, sectionId, brandId, categoryId, sort }) {
 
   if (q) return narrow(await shop.search.find(q));
   if (sectionId) return narrow(section?.productIds.map((id) => catalogue.products.get(id)) ?? []);
-  if (brandId) return narrow(catalogue.ofBrand(brandId));
+  if (brandId && !catalogue.brands.has(brandId)) return [];
   if (categoryId && !catalogue.categories.has(categoryId)) return [];
-  return catalogue.view(`list ${categoryId} ${sort}`, () => narrow(catalogue.all()));
+  return catalogue.view(`list ${brandId ?? ''} ${categoryId ?? ''} ${sort}`, () =>
+    narrow(brandId ? catalogue.ofBrand(brandId) : catalogue.all()),
+  );
 }
 
 export async function listProducts(shop, query) {

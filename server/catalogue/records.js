@@ -2,6 +2,7 @@
 import { sql } from 'kysely';
 import { skuKey } from '#rules/products.js';
 import { iso } from '#rules/time.js';
+import { prepared } from '../db/prepared.js';
 import { codec, upsert } from '../db/rows.js';
 
 const archivable = codec({ flags: ['active'] });
@@ -78,6 +79,20 @@ const productCodec = codec({ json: ['images', 'slabs'], flags: ['eco', 'active']
 
 export const productFromRow = (row) => productCodec.fromRow(productFields(row));
 
+const OFTEN_THE_SAME = ['description', 'brandId', 'categoryId', 'hsn', 'unit', 'updatedAt'];
+
+/** Like `productFromRow`, but the products that it gives hold one copy of any text they have in common. */
+export function sharingProductReader() {
+  const texts = new Map();
+  const shared = (text) => texts.get(text) ?? texts.set(text, text).get(text);
+  return (row) => {
+    const product = productFromRow(row);
+    for (const field of OFTEN_THE_SAME) product[field] = shared(product[field]);
+    product.images = product.images.map(shared);
+    return product;
+  };
+}
+
 /** Writes whole products, stock included: to change one, start from `readProducts` in the same write. */
 export function saveProducts(tx, products, now) {
   const revision = tx.stamp('products');
@@ -97,18 +112,20 @@ export async function readProducts(db, field, value) {
   return rows.map(productFromRow);
 }
 
-/** Adds `sign` × each quantity (product id → units) to the stock, and gives `[{ id, stock }]` after. */
-export function moveStock(tx, quantities, sign) {
-  const steps = [...quantities].map(
-    ([id, qty]) => sql`when ${id} then cast(${sign * qty} as bigint)`,
-  );
-  return tx.db
+const addToStock = prepared((db, steps, revision) => {
+  const cases = steps.map(([id, units]) => sql`when ${id} then cast(${units} as bigint)`);
+  const ids = steps.map(([id]) => id);
+  return db
     .updateTable('products')
-    .set({
-      stock: sql`stock + case id ${sql.join(steps, sql` `)} end`,
-      revision: tx.stamp('products'),
-    })
-    .where('id', 'in', [...quantities.keys()])
-    .returning(['id', 'stock'])
-    .execute();
-}
+    .set({ stock: sql`stock + case id ${sql.join(cases, sql` `)} end`, revision })
+    .where('id', 'in', ids)
+    .returning(['id', 'stock']);
+});
+
+/** Adds `sign` × each quantity (product id → units) to the stock, and gives `[{ id, stock }]` after. */
+export const moveStock = (tx, quantities, sign) =>
+  addToStock(
+    tx.db,
+    [...quantities].map(([id, qty]) => [id, sign * qty]),
+    tx.stamp('products'),
+  );

@@ -1,15 +1,25 @@
 import { Kysely, PostgresDialect } from 'kysely';
 import pg from 'pg';
 import Cursor from 'pg-cursor';
+import { statementNames } from './prepared.js';
 
 // Every amount is a safe integer, so sums and big integers are read as numbers, as in SQLite.
 const types = new pg.TypeOverrides();
 types.setTypeParser(pg.types.builtins.INT8, Number);
 types.setTypeParser(pg.types.builtins.NUMERIC, Number);
 
+/** A statement sent with a name is parsed and planned once for each connection. */
+class Client extends pg.Client {
+  query(text, ...rest) {
+    const name = statementNames.get(text);
+    return super.query(name ? { name, text } : text, ...rest);
+  }
+}
+
 export function connectPostgres({ url, timeoutMs = 0 }) {
   const pool = new pg.Pool({
     connectionString: url,
+    Client,
     types,
     connectionTimeoutMillis: 5000,
     // A process that hangs while it writes would otherwise keep every other from writing.

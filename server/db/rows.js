@@ -1,3 +1,6 @@
+import { sql } from 'kysely';
+import { prepared } from './prepared.js';
+
 export { v7 as newId } from 'uuid';
 
 /** Converts between records and rows for a table with these JSON and 0-or-1 columns. */
@@ -17,46 +20,53 @@ export function codec({ json = [], flags = [] }) {
 // Keeps a statement's parameters well under both databases' limits.
 const ROWS_PER_STATEMENT = 200;
 
-/** Inserts rows that all have the same fields, overwriting those whose `key` column is taken. */
-export async function upsert(tx, table, key, rows) {
+/** A query that inserts rows with the same fields, overwriting those whose `key` column is taken. */
+export function upsertQuery(db, table, key, rows) {
   const fresh = ({ ref }) =>
     Object.fromEntries(
       Object.keys(rows[0])
         .filter((field) => field !== key)
         .map((field) => [field, ref(`excluded.${field}`)]),
     );
-  for (let start = 0; start < rows.length; start += ROWS_PER_STATEMENT) {
-    await tx.db
-      .insertInto(table)
-      .values(rows.slice(start, start + ROWS_PER_STATEMENT))
-      .onConflict((conflict) => conflict.column(key).doUpdateSet(fresh))
-      .execute();
-  }
+  return db
+    .insertInto(table)
+    .values(rows)
+    .onConflict((conflict) => conflict.column(key).doUpdateSet(fresh));
 }
+
+/** Runs `upsertQuery` on any number of rows. */
+export async function upsert(tx, table, key, rows) {
+  for (let start = 0; start < rows.length; start += ROWS_PER_STATEMENT)
+    await upsertQuery(tx.db, table, key, rows.slice(start, start + ROWS_PER_STATEMENT)).execute();
+}
+
+/** For a conflict's `doUpdateSet`: adds the new row's `column` to the stored one's. */
+export const addedUp = (table, column) => (eb) => ({
+  [column]: eb(`${table}.${column}`, '+', eb.ref(`excluded.${column}`)),
+});
+
+const addToCounters = prepared((db, steps) =>
+  db
+    .insertInto('counters')
+    .values(steps)
+    .onConflict((conflict) => conflict.column('name').doUpdateSet(addedUp('counters', 'value')))
+    .returning(['name', 'value']),
+);
 
 /** Adds `steps` (name → amount) to counters, and gives their new values by name. */
 export async function count(tx, steps) {
-  const rows = await tx.db
-    .insertInto('counters')
-    .values(Object.entries(steps).map(([name, value]) => ({ name, value })))
-    .onConflict((conflict) =>
-      conflict
-        .column('name')
-        .doUpdateSet((eb) => ({ value: eb('counters.value', '+', eb.ref('excluded.value')) })),
-    )
-    .returning(['name', 'value'])
-    .execute();
+  const rows = await addToCounters(
+    tx.db,
+    Object.entries(steps).map(([name, value]) => ({ name, value })),
+  );
   return Object.fromEntries(rows.map(({ name, value }) => [name, value]));
 }
 
-export async function readCounter(db, name) {
-  const row = await db
-    .selectFrom('counters')
-    .select('value')
-    .where('name', '=', name)
-    .executeTakeFirst();
-  return row?.value ?? 0;
-}
+const counterRows = prepared((db, name) =>
+  db.selectFrom('counters').select('value').where('name', '=', name),
+);
+
+export const readCounter = async (db, name) => (await counterRows(db, name))[0]?.value ?? 0;
 
 export async function countRows(query) {
   const { total } = await query
@@ -68,14 +78,11 @@ export async function countRows(query) {
 }
 
 /** A condition: any of `columns` contains `words`, in any letter case. */
-export const contains = (columns, words) => (eb) =>
-  eb.or(
-    columns.map((name) => {
-      const lower = eb.fn('lower', [name]);
-      return eb(
-        eb.fn('replace', [lower, eb.fn('lower', [eb.val(words)]), eb.val('')]),
-        '<>',
-        lower,
-      );
-    }),
+export function contains(columns, words) {
+  const pattern = `%${words.replace(/[%_!]/g, '!$&')}%`;
+  const joined = sql.join(
+    columns.map((name) => sql`coalesce(${sql.ref(name)}, '')`),
+    sql` || ${'\n'} || `,
   );
+  return sql`lower(${joined}) like lower(${pattern}) escape '!'`;
+}

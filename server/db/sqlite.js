@@ -17,6 +17,8 @@ export function connectSqlite({ file, standalone = false, readonly = false }) {
   if (!standalone) sqlite.pragma('journal_mode = WAL');
   sqlite.pragma('synchronous = FULL');
   sqlite.pragma('foreign_keys = ON');
+  // In kilobytes. The system caches the file as well.
+  sqlite.pragma('cache_size = -4000');
 
   const statements = new LRUCache({ max: 300, memoMethod: (text) => sqlite.prepare(text) });
   const config = {

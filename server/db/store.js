@@ -2,6 +2,7 @@
 // transaction first raises the `revision` counter and so holds its row. Writes that are waiting
 // share a transaction, each inside its own savepoint, so that one sync to disk serves them all.
 import { CompiledQuery } from 'kysely';
+import { prepared } from './prepared.js';
 import { count, readCounter } from './rows.js';
 
 const WRITES_PER_COMMIT = 32;
@@ -24,13 +25,9 @@ export async function createStore(db) {
   async function follow(reader, revision, tables = watchers) {
     if (revision <= seen) return;
     const changes = [];
-    for (const [table, apply] of [...watchers].reverse()) {
+    for (const [table, { changedAfter, apply }] of [...watchers].reverse()) {
       if (!tables.has(table)) continue;
-      const rows = await reader
-        .selectFrom(table)
-        .selectAll()
-        .where('revision', '>', seen)
-        .execute();
+      const rows = await changedAfter(reader, seen);
       if (rows.length > 0) changes.unshift(() => apply(rows));
     }
     for (const applyChange of changes) applyChange();
@@ -95,7 +92,12 @@ export async function createStore(db) {
       }),
 
     /** Calls `apply(rows)` with the rows of `table` that any process changes, at least once each. */
-    watch: (table, apply) => watchers.set(table, apply),
+    watch(table, apply) {
+      const changedAfter = prepared((reader, revision) =>
+        reader.selectFrom(table).selectAll().where('revision', '>', revision),
+      );
+      watchers.set(table, { changedAfter, apply });
+    },
 
     /** Brings watchers up to date with other processes. */
     async catchUp() {

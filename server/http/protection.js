@@ -1,5 +1,5 @@
-import helmet from '@fastify/helmet';
 import rateLimit from '@fastify/rate-limit';
+import helmet from 'helmet';
 import { knownUserId } from '../accounts/sessions.js';
 import { refusal } from '../refusal.js';
 import { bearerToken } from './access.js';
@@ -7,7 +7,7 @@ import { bearerToken } from './access.js';
 const GOOGLE_SIGN_IN = 'https://accounts.google.com/gsi/';
 
 export async function protect(app, shop) {
-  await app.register(helmet, {
+  const setHeaders = helmet({
     contentSecurityPolicy: {
       directives: {
         scriptSrc: ["'self'", `${GOOGLE_SIGN_IN}client`],
@@ -22,6 +22,7 @@ export async function protect(app, shop) {
     crossOriginOpenerPolicy: { policy: 'same-origin-allow-popups' },
     referrerPolicy: { policy: 'strict-origin' },
   });
+  app.addHook('onRequest', (request, reply, done) => setHeaders(request.raw, reply.raw, done));
 
   await app.register(rateLimit, {
     max: shop.settings.rateLimitPerMinute,

@@ -1,61 +1,81 @@
 // A claim is an order's line at an offer price. It counts against the section's limits until the
-// order is cancelled.
+// order is cancelled. `packsTaken` keeps the claims' totals, so that pricing never adds them up.
+import { sql } from 'kysely';
+import { prepared } from '../db/prepared.js';
+import { addedUp } from '../db/rows.js';
 
-function packsBy(query) {
-  return query
-    .select(['sectionId', 'productId', (eb) => eb.fn.sum('packs').as('packs')])
-    .groupBy(['sectionId', 'productId'])
-    .execute();
-}
+const PACKS = ['sectionId', 'productId', 'packs'];
 
-/** Accounts are one buyer if they share a GSTIN, now or on an earlier claim. */
-const byBuyer =
-  ({ userId, gstins }) =>
-  (eb) => {
-    if (gstins.length === 0) return eb('userId', '=', userId);
-    return eb.or([
-      eb('userId', '=', userId),
-      eb('profileGstin', 'in', gstins),
-      eb('invoiceGstin', 'in', gstins),
-      eb(
-        'userId',
-        'in',
-        eb.selectFrom('profiles').select('profiles.userId').where('gstin', 'in', gstins),
-      ),
-    ]);
-  };
-
-const hasSetAside = (section) => Object.keys(section.allocationPacks).length > 0;
+const totalsOf = (db, sectionIds) =>
+  db.selectFrom('packsTaken').select(PACKS).where('sectionId', 'in', sectionIds);
 
 /**
- * The sections with the `packsLeft` and `packsClaimed` that pricing reads, for a buyer
- * `{ userId, gstins }`. With `productIds`, the counts hold for those products alone.
+ * The sections' totals, whose `orderId` is null, and one buyer's claims. Accounts are one buyer if
+ * they share a GSTIN, now or on an earlier claim. Each part of the union has an index of its own.
  */
-export async function withClaims(db, sections, buyer, productIds) {
-  const claimed = (isLimited, narrow = (claims) => claims) => {
-    const ids = sections.filter(isLimited).map(({ id }) => id);
-    if (ids.length === 0) return [];
-    const claims = db.selectFrom('claims').where('sectionId', 'in', ids);
-    return packsBy(narrow(productIds ? claims.where('productId', 'in', productIds) : claims));
-  };
+const readPacks = prepared((db, sectionIds, { userId, gstins }) => {
+  const claims = db
+    .selectFrom('claims')
+    .select([...PACKS, 'orderId'])
+    .where('sectionId', 'in', sectionIds);
+  const sharingAGstin = () => [
+    claims.where('profileGstin', 'in', gstins),
+    claims.where('invoiceGstin', 'in', gstins),
+    claims.where(
+      'userId',
+      'in',
+      db.selectFrom('profiles').select('profiles.userId').where('gstin', 'in', gstins),
+    ),
+  ];
+  return totalsOf(db, sectionIds)
+    .select(sql.lit(null).as('orderId'))
+    .union([claims.where('userId', '=', userId), ...(gstins.length > 0 ? sharingAGstin() : [])]);
+});
+
+const isLimited = (section) =>
+  section.maxPacksPerBuyer !== null || Object.keys(section.allocationPacks).length > 0;
+
+/** The sections with the `packsLeft` and `packsClaimed` that pricing reads, for `{ userId, gstins }`. */
+export async function withClaims(db, sections, buyer) {
   const counted = new Map(
     sections.map((section) => [
       section.id,
       { ...section, packsLeft: { ...section.allocationPacks }, packsClaimed: {} },
     ]),
   );
-  for (const { sectionId, productId, packs } of await claimed(hasSetAside)) {
-    const { packsLeft } = counted.get(sectionId);
-    if (productId in packsLeft) packsLeft[productId] = Math.max(0, packsLeft[productId] - packs);
+  const ids = sections.filter(isLimited).map(({ id }) => id);
+  const rows = ids.length > 0 ? await readPacks(db, ids, buyer) : [];
+  for (const { sectionId, productId, packs, orderId } of rows) {
+    const { packsLeft, packsClaimed, maxPacksPerBuyer } = counted.get(sectionId);
+    if (orderId === null) {
+      if (productId in packsLeft) packsLeft[productId] = Math.max(0, packsLeft[productId] - packs);
+    } else if (maxPacksPerBuyer !== null) {
+      packsClaimed[productId] = (packsClaimed[productId] ?? 0) + packs;
+    }
   }
-  const own = await claimed(
-    (section) => section.maxPacksPerBuyer !== null,
-    (claims) => claims.where(byBuyer(buyer)),
-  );
-  for (const { sectionId, productId, packs } of own)
-    counted.get(sectionId).packsClaimed[productId] = packs;
   return [...counted.values()];
 }
+
+const insertClaims = prepared((db, claims) => db.insertInto('claims').values(claims));
+
+const addPacks = prepared((db, rows) =>
+  db
+    .insertInto('packsTaken')
+    .values(rows)
+    .onConflict((conflict) =>
+      conflict.columns(['sectionId', 'productId']).doUpdateSet(addedUp('packsTaken', 'packs')),
+    ),
+);
+
+const moveTotals = (tx, claims, sign) =>
+  addPacks(
+    tx.db,
+    claims.map(({ sectionId, productId, packs }) => ({
+      sectionId,
+      productId,
+      packs: sign * packs,
+    })),
+  );
 
 export async function takeClaims(tx, order, profileGstin) {
   const claims = order.lines
@@ -70,11 +90,19 @@ export async function takeClaims(tx, order, profileGstin) {
       packs: line.qty / line.packSize,
       savedPaise: line.savedPaise,
     }));
-  if (claims.length > 0) await tx.db.insertInto('claims').values(claims).execute();
+  if (claims.length === 0) return;
+  await insertClaims(tx.db, claims);
+  await moveTotals(tx, claims, 1);
 }
 
-export const releaseClaims = (tx, orderId) =>
-  tx.db.deleteFrom('claims').where('orderId', '=', orderId).execute();
+export async function releaseClaims(tx, orderId) {
+  const claims = await tx.db
+    .deleteFrom('claims')
+    .where('orderId', '=', orderId)
+    .returning(PACKS)
+    .execute();
+  if (claims.length > 0) await moveTotals(tx, claims, -1);
+}
 
 export const moveClaims = (tx, orderId, invoiceGstin) =>
   tx.db.updateTable('claims').set({ invoiceGstin }).where('orderId', '=', orderId).execute();
@@ -100,8 +128,7 @@ export async function sectionResults(db, sectionId) {
     ])
     .where('id', 'in', claims.select('orderId'))
     .executeTakeFirst();
-  const packsTaken = Object.fromEntries(
-    (await packsBy(claims)).map(({ productId, packs }) => [productId, packs]),
-  );
+  const totals = await totalsOf(db, [sectionId]).where('packs', '>', 0).execute();
+  const packsTaken = Object.fromEntries(totals.map(({ productId, packs }) => [productId, packs]));
   return { ...given, ...earned, packsTaken };
 }

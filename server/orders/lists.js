@@ -1,7 +1,8 @@
 import { isOpen, ORDER_STATUSES, quantitiesOf } from '#rules/orders.js';
-import { contains, countRows } from '../db/rows.js';
+import { countRows } from '../db/rows.js';
 import { page } from '../http/schemas.js';
 import { allOrders, orderCodec, readOrders, statusCounter } from './records.js';
+import { searchOrders } from './search.js';
 
 const PURCHASE_HISTORY_ORDERS = 100;
 
@@ -30,26 +31,11 @@ async function statusCounts(db) {
   );
 }
 
-/**
- * Work to do comes oldest first, led by payments to check; finished orders come newest first.
- * A search by order number, business, invoice number or payment reference looks in every status.
- */
+/** Work to do comes oldest first, led by payments to check; finished orders come newest first. */
 export async function orderQueue(db, query) {
   const { status, q } = query;
   const counts = await statusCounts(db);
-  if (q) {
-    const matching = allOrders(db).where(
-      contains(['number', 'businessName', 'invoiceNo', 'paymentReference'], q),
-    );
-    return {
-      ...page(
-        await readPage(matching.orderBy('serial', 'desc'), query),
-        await countRows(matching),
-        query,
-      ),
-      counts,
-    };
-  }
+  if (q) return { ...(await searchOrders(db, query)), counts };
   const inStatus = allOrders(db).where('status', '=', status);
   const queue = isOpen({ status })
     ? inStatus.orderBy('awaitingCheck', 'desc').orderBy('serial')

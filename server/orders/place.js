@@ -10,12 +10,13 @@ import { readAddress } from '../accounts/addresses.js';
 import { marketFor, storeCart } from '../cart/cart.js';
 import { readShopper } from '../cart/shopper.js';
 import { moveStock } from '../catalogue/records.js';
-import { count, countRows, newId } from '../db/rows.js';
+import { prepared } from '../db/prepared.js';
+import { count, newId } from '../db/rows.js';
 import { takeClaims } from '../offers/claims.js';
 import { outstandingOf } from '../payments/credit.js';
 import { refusal, refuseIf } from '../refusal.js';
 import { billingFor } from './billing.js';
-import { allOrders, orderCodec, orderCounter, readOrders, statusCounter } from './records.js';
+import { allOrders, orderCodec, orderCounter, statusCounter } from './records.js';
 
 // Orders sort by `serial`, which is the period followed by the number within it.
 const SERIALS_PER_PERIOD = 1e9;
@@ -30,6 +31,22 @@ const VIOLATIONS = [
     'Some quantities are not whole packs or are under the minimum.',
   ],
 ];
+
+const ordersWithKey = prepared((db, userId, key) =>
+  allOrders(db).where('userId', '=', userId).where('idempotencyKey', '=', key),
+);
+
+const unpaidOnline = prepared((db, userId) =>
+  db
+    .selectFrom('orders')
+    .select((eb) => eb.fn.countAll().as('unpaid'))
+    .where('userId', '=', userId)
+    .where('paymentStatus', 'in', ['pending', 'failed'])
+    .where('paymentMethod', '=', 'online')
+    .where('status', '=', 'placed'),
+);
+
+const insertOrder = prepared((db, row) => db.insertInto('orders').values(row));
 
 const linesOf = (remarks) =>
   remarks.map(({ productId, code, message }) => ({ productId, code, message }));
@@ -64,13 +81,7 @@ async function checkPaymentMethod(shop, db, { buyer, credit }, paymentMethod, to
       ),
     );
   }
-  const unpaid = await countRows(
-    allOrders(db)
-      .where('userId', '=', buyer.userId)
-      .where('paymentStatus', 'in', ['pending', 'failed'])
-      .where('paymentMethod', '=', 'online')
-      .where('status', '=', 'placed'),
-  );
+  const [{ unpaid }] = await unpaidOnline(db, buyer.userId);
   if (unpaid >= shop.settings.maxUnpaidOrders) {
     throw refusal(
       'too_many_unpaid',
@@ -113,10 +124,8 @@ const holdsSetAsidePacks = (lines, sections) =>
 
 async function place(shop, tx, userId, request) {
   const { idempotencyKey, paymentMethod } = request;
-  const [earlier] = await readOrders(
-    allOrders(tx.db).where('userId', '=', userId).where('idempotencyKey', '=', idempotencyKey),
-  );
-  if (earlier) return earlier;
+  const [earlier] = await ordersWithKey(tx.db, userId, idempotencyKey);
+  if (earlier) return orderCodec.fromRow(earlier);
 
   const shopper = await readShopper(tx.db, userId, request);
   const { profile, cart, address, pincodeRecord } = shopper;
@@ -182,7 +191,7 @@ async function place(shop, tx, userId, request) {
       },
     ],
   };
-  await tx.db.insertInto('orders').values(orderCodec.toRow(order)).execute();
+  await insertOrder(tx.db, orderCodec.toRow(order));
   await takeClaims(tx, order, profile.gstin);
   await storeCart(tx, userId, { version: cart.version + 1, items: [] });
   return order;

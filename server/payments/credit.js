@@ -1,3 +1,5 @@
+import { prepared } from '../db/prepared.js';
+
 /** Credit orders that stand and are not paid in full, shipped ones included. */
 export const unpaidCreditOrders = (db) =>
   db
@@ -11,7 +13,6 @@ export const outstanding = (db) =>
     eb.fn.coalesce(eb.fn.sum(eb('totalPaise', '-', eb.ref('paidPaise'))), eb.lit(0)).as('paise'),
   );
 
-export async function outstandingOf(db, userId) {
-  const { paise } = await outstanding(db).where('userId', '=', userId).executeTakeFirst();
-  return paise;
-}
+const outstandingRows = prepared((db, userId) => outstanding(db).where('userId', '=', userId));
+
+export const outstandingOf = async (db, userId) => (await outstandingRows(db, userId))[0].paise;
