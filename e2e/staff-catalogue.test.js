@@ -141,7 +141,7 @@ test('a failed save is shown, and what was typed is not dropped without a questi
   assert.equal((await stored(product)).name, 'Big Stapler');
 });
 
-test('a change of stock whose answer is lost is not called a failure', async () => {
+test('a change of stock whose answer is lost is applied once', async () => {
   const product = await shop.addProduct({ name: 'Punch', stock: 10 });
   const app = await openAsStaff(`staff/edit-product?productId=${product.id}`);
   await app.field('Stock').fill('30');
@@ -150,6 +150,8 @@ test('a change of stock whose answer is lost is not called a failure', async () 
   });
   await app.button('Save').click();
   await app.see('this may have been saved');
+  await app.button('Save').click();
+  await app.see('already saved');
   assert.equal((await stored(product)).stock, 30);
 });
 

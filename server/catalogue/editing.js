@@ -1,6 +1,6 @@
 import { categoryFamily } from '#rules/browse.js';
 import { priceProblems, skuKey, sortedSlabs } from '#rules/products.js';
-import { newId } from '../db/rows.js';
+import { count, newId } from '../db/rows.js';
 import { found, invalidField } from '../refusal.js';
 import {
   PRODUCT_DEFAULTS,
@@ -97,16 +97,28 @@ async function checkProduct({ catalogue }, tx, product) {
     throw invalidField('sku', `This brand already uses the SKU ${product.sku} for ${twin.name}`);
 }
 
+/** A difference must not be applied twice, as it would be by a second save after a lost reply. */
+async function checkFirstStockEdit(tx, product, updatedAtWas) {
+  const counter = `stock edit ${product.id} ${updatedAtWas}`;
+  if ((await count(tx, { [counter]: 1 }))[counter] > 1) {
+    throw invalidField(
+      'stock',
+      `A stock change was already saved, and the stock is now ${product.stock}. Open the product again to change it further.`,
+    );
+  }
+}
+
 /**
  * Creates a product when `id` is null. With `stockWas`, the stock that the editor was shown, only the
  * difference is applied, so whatever sold meanwhile stays sold.
  */
-export async function editProduct(shop, id, { stockWas, ...changes }) {
+export async function editProduct(shop, id, { stockWas, updatedAtWas, ...changes }) {
   const savedId = await shop.store.write(async (tx) => {
     const before = id
       ? found((await readProducts(tx.db, 'id', id))[0], 'product')
       : { ...PRODUCT_DEFAULTS, id: newId() };
     const product = { ...before, ...changes };
+    if (updatedAtWas) await checkFirstStockEdit(tx, before, updatedAtWas);
     if (stockWas !== undefined && changes.stock !== undefined)
       product.stock += before.stock - stockWas;
     if (product.stock < 0)

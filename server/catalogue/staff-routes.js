@@ -1,4 +1,4 @@
-import { brandInput, categoryInput, optionalText, productInput } from '#rules/inputs.js';
+import { brandInput, categoryInput, optionalText, productInput, time } from '#rules/inputs.js';
 import {
   idParams,
   listOf,
@@ -14,6 +14,9 @@ import { allBrands, allCategories, listProductsForStaff } from './listing.js';
 import { brandSchema, categorySchema, countedBrandSchema, productSchema } from './schemas.js';
 
 const productChanges = productInput.partial().extend({
+  updatedAtWas: time
+    .optional()
+    .describe('Its `updatedAt` when editing began; a second stock change from it is refused'),
   stockWas: productInput.shape.stock
     .optional()
     .describe('The stock when editing began; only the difference is then applied'),

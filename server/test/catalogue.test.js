@@ -63,6 +63,14 @@ test('editing a product does not bring back stock sold while the form was open',
   assertRefused(await edit(pen, { stock: 0, stockWas: 150 }), 422, 'invalid_input');
 });
 
+test('a stock change that is sent twice is applied once', async () => {
+  const pen = await addProduct({ stock: 100 });
+  const restock = { stock: 150, stockWas: 100, updatedAtWas: pen.updatedAt };
+  await edit(pen, restock);
+  assert.match(assertRefused(await edit(pen, restock), 422, 'invalid_input').message, /now 150/);
+  assert.equal((await staff.get(`/products/${pen.id}`)).stock, 150);
+});
+
 test('an app is sent only what changed, and a sale as stock alone', async () => {
   const [sold, edited] = await Promise.all([addProduct({ stock: 50 }), addProduct()]);
   const { revision } = await buyer.get('/catalogue/changes');

@@ -14,8 +14,7 @@ const productForm = productInput
   .omit({ active: true })
   .extend({ brandId: z.string('Choose a brand'), categoryId: z.string('Choose a category') });
 
-const MAYBE_SAVED =
-  "No answer came, so this may have been saved. Check the product's stock before you save it again.";
+const MAYBE_SAVED = 'No answer came, so this may have been saved. It is safe to save again.';
 
 const BLANK = {
   name: '',
@@ -44,8 +43,11 @@ function ProductForm({ title, product, brandId = null }) {
   async function send(values) {
     const changes = changesTo(original, values);
     if (!original || !('stock' in changes)) return save(changes);
-    const result = await save({ ...changes, stockWas: original.stock });
-    // Stock is changed by the difference, which a second save would apply again.
+    const result = await save({
+      ...changes,
+      stockWas: original.stock,
+      updatedAtWas: original.updatedAt,
+    });
     return result.error?.status === 0 ? { error: { message: MAYBE_SAVED } } : result;
   }
   return (
