@@ -18,7 +18,6 @@ jest.mock('expo/src/environment/ExpoGo', () => ({
   isRunningInExpoGo: jest.fn(),
 }));
 jest.mock('expo-notifications', () => require('./notifications'));
-jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
 jest.mock('expo-haptics', () => ({
   ...jest.requireActual('expo-haptics'),
   impactAsync: jest.fn(async () => {}),
