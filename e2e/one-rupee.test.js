@@ -289,7 +289,9 @@ test('the ₹1 mark follows the product', async () => {
   }
   await app.setQty(pen, 50);
   await app.see('10 at ₹1 + 40 at ₹8.50');
-  await cardOf(app, pen).role('link').click();
+  await cardOf(app, pen)
+    .role('link', /Zephyr Pen/)
+    .click();
   await app.see('The offer covers 1 pack (10 pcs)');
 });
 
