@@ -1,6 +1,13 @@
 import { NavigationContext } from '@react-navigation/native';
 import { useContext } from 'react';
-import { KeyboardAvoidingView, RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
+import {
+  KeyboardAvoidingView,
+  Platform,
+  RefreshControl,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useGo } from '../hooks/useGo';
 import { useOnline } from '../hooks/useOnline';
@@ -32,6 +39,8 @@ export function Page({ pull, children, style, ref }) {
   return (
     <ScrollView
       ref={ref}
+      // A keyboard can then scroll a page that holds no control.
+      tabIndex={Platform.OS === 'web' ? 0 : undefined}
       keyboardShouldPersistTaps="handled"
       refreshControl={pull && <RefreshControl {...pull} />}
       contentContainerStyle={[layout.column, styles.page, style]}

@@ -21,26 +21,28 @@ export function TabBar({ state, descriptors, navigation, insets }) {
           const { icon } = descriptors[key].options;
           const tone = selected ? 'action' : 'muted';
           return (
-            <Touchable
-              key={key}
-              role="tab"
-              label={name}
-              aria-selected={selected}
-              onPress={() => navigation.navigate(name, undefined, { merge: true })}
-              style={styles.tab}
-            >
-              <Icon name={selected ? icon : `${icon}-outline`} size={24} tone={tone} />
-              <Text
-                variant="caption"
-                tone={tone}
-                bold={selected}
-                numberOfLines={1}
-                maxFontSizeMultiplier={1.2}
+            <View key={key} style={layout.fill}>
+              <Touchable
+                role="tab"
+                label={name}
+                aria-selected={selected}
+                onPress={() => navigation.navigate(name, undefined, { merge: true })}
+                style={styles.tab}
               >
-                {name}
-              </Text>
+                <Icon name={selected ? icon : `${icon}-outline`} size={24} tone={tone} />
+                <Text
+                  variant="caption"
+                  tone={tone}
+                  bold={selected}
+                  numberOfLines={1}
+                  maxFontSizeMultiplier={1.2}
+                >
+                  {name}
+                </Text>
+              </Touchable>
+              {/* Inside the tab, its label would hide the count from screen readers. */}
               {name === 'Cart' && <CartCount />}
-            </Touchable>
+            </View>
           );
         })}
       </View>
@@ -51,9 +53,10 @@ export function TabBar({ state, descriptors, navigation, insets }) {
 const styles = StyleSheet.create({
   bar: { borderTopWidth: 1, borderTopColor: colors.hairline, backgroundColor: colors.surface },
   tabs: { flexDirection: 'row' },
-  tab: { flex: 1, minHeight: 56, alignItems: 'center', justifyContent: 'center', gap: 2 },
+  tab: { flexGrow: 1, minHeight: 56, alignItems: 'center', justifyContent: 'center', gap: 2 },
   count: {
     position: 'absolute',
+    pointerEvents: 'none',
     top: 2,
     left: '50%',
     marginLeft: space.sm,

@@ -21,7 +21,7 @@ export function JumpButton({ letters, onJump }) {
   }
   return (
     <>
-      <Pill label="A–Z" aria-label="Jump to a letter" onPress={() => setOpen(true)} />
+      <Pill label="Jump to" aria-label="Jump to a letter" onPress={() => setOpen(true)} />
       {open && (
         <Dialog title="Jump to a letter" onClose={() => setOpen(false)}>
           <View style={layout.wrap}>
