@@ -1,5 +1,6 @@
+import { useDeferredValue, useMemo } from 'react';
 import { View } from 'react-native';
-import { useDispatch, useSelector } from 'react-redux';
+import { useDispatch, useSelector, useStore } from 'react-redux';
 import { formatRupeesShort } from '#rules/money.js';
 import { ONE_RUPEE_PAISE } from '#rules/offers.js';
 import { Button } from '../../components/Button';
@@ -8,22 +9,34 @@ import { setQuantities } from '../../store/cartActions';
 import { selectClaimIn } from '../../store/claims';
 import { layout } from '../../styles/theme';
 
+function sortClaims(claimIn, section, products) {
+  const claims = products.map((product) => claimIn(section, product));
+  return {
+    open: claims.filter(({ qty, allQty }) => allQty > qty),
+    held: claims.filter(({ state, mixed }) => state === 'in_cart' && !mixed),
+  };
+}
+
 /** Claims every open pack of `products`, or gives back those held wholly at ₹1. `narrowed` by a filter, it says so. */
 export function ClaimAll({ section, products, narrowed }) {
   const dispatch = useDispatch();
-  const claimIn = useSelector(selectClaimIn);
-  const claims = products.map((product) => claimIn(section, product));
-  const open = claims.filter(({ qty, allQty }) => allQty > qty);
-  const held = claims.filter(({ state, mixed }) => state === 'in_cart' && !mixed);
+  const store = useStore();
+  // A tap on one card paints before every claim is counted again, so a press reads the cart afresh.
+  const claimIn = useDeferredValue(useSelector(selectClaimIn));
+  const { open, held } = useMemo(
+    () => sortClaims(claimIn, section, products),
+    [claimIn, section, products],
+  );
+  const current = () => sortClaims(selectClaimIn(store.getState()), section, products);
   const costPaise = open.reduce((sum, { qty, allQty }) => sum + allQty - qty, 0) * ONE_RUPEE_PAISE;
   const which = narrowed ? 'these' : 'all';
 
   function claim() {
-    const changes = open.map(({ product, allQty }) => ({ product, qty: allQty }));
+    const changes = current().open.map(({ product, allQty }) => ({ product, qty: allQty }));
     if (dispatch(setQuantities(changes))) haptics.success();
   }
   function giveBack() {
-    dispatch(setQuantities(held.map(({ product }) => ({ product, qty: 0 }))));
+    dispatch(setQuantities(current().held.map(({ product }) => ({ product, qty: 0 }))));
     haptics.tap();
   }
 
