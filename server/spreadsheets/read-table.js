@@ -2,9 +2,9 @@
 import { fileTypeFromBuffer } from 'file-type';
 import { formatCount } from '#rules/money.js';
 import { isBlank, oneLine, quoted } from './cells.js';
-import { readCsv } from './csv.js';
+import { readCsv } from './read-csv.js';
 import { Unreadable } from './unreadable.js';
-import { readXlsx } from './xlsx.js';
+import { readXlsx } from './read-xlsx.js';
 
 const HEAD_ROWS = 50;
 const MAX_COLUMNS = 200;
