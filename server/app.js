@@ -110,7 +110,7 @@ export async function buildApp(shop, { serializerCompiler = () => JSON.stringify
   compressAnswers(app);
   stopGracefully(app);
   guardRoutes(app, shop);
-  await publishOpenApi(app);
+  publishOpenApi(app);
   for (const routes of ROUTES) app.register(routes, { shop });
   return app;
 }

@@ -1,4 +1,4 @@
-import swagger from '@fastify/swagger';
+import Fastify from 'fastify';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 import { accessOf } from './access.js';
@@ -25,8 +25,14 @@ function describeRoute(input) {
   return jsonSchemaTransform({ ...input, schema });
 }
 
-export async function publishOpenApi(app) {
-  await app.register(swagger, {
+/** The plugin is slow to load and must see routes being added, so it is shown them on a spare app. */
+async function describeAll(routes) {
+  const unused = () => () => {};
+  const spare = Fastify({
+    exposeHeadRoutes: false,
+    schemaController: { compilersFactory: { buildValidator: unused, buildSerializer: unused } },
+  });
+  await spare.register(import('@fastify/swagger'), {
     openapi: {
       openapi: '3.1.0',
       info: { title: 'Wholesale Stationery Ordering', version: '1' },
@@ -34,5 +40,20 @@ export async function publishOpenApi(app) {
     },
     transform: describeRoute,
   });
-  app.get('/openapi.json', route('This document', { access: 'public' }), () => app.swagger());
+  for (const options of routes) spare.route(options);
+  await spare.ready();
+  return JSON.stringify(spare.swagger());
+}
+
+/** Serves the reference of every route added after this call. It is made when first asked for. */
+export function publishOpenApi(app) {
+  const routes = [];
+  let reference;
+  app.addHook('onRoute', ({ method, url, schema, config, handler }) => {
+    routes.push({ method, url, schema, config, handler });
+  });
+  app.get('/openapi.json', route('This document', { access: 'public' }), (_request, reply) => {
+    reply.type('application/json');
+    return (reference ??= describeAll(routes));
+  });
 }
