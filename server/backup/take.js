@@ -36,7 +36,7 @@ export async function takeBackup(storage, file) {
   // A missing folder may be a disk that is not mounted, so it is not made.
   const folder = path.dirname(file);
   if (!fs.existsSync(folder)) throw new StartError(`The folder ${folder} does not exist.`);
-  const shop = await openExistingDatabase(storage);
+  const shop = await openExistingDatabase({ ...storage, streaming: true });
   let scratch;
   const tidy = () => scratch && fs.rmSync(scratch, { recursive: true, force: true });
   process.once('exit', tidy);

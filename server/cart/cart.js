@@ -82,17 +82,15 @@ function checkProductsExist({ catalogue }, edit) {
     });
 }
 
-export const changeCart = (shop, userId, edit) =>
-  shop.store.write(async (tx) => {
+export function changeCart(shop, userId, edit) {
+  async function change(tx) {
     checkProductsExist(shop, edit);
     const shopper = await readShopper(tx.db, userId, edit);
-    return applyEdit(
-      tx,
-      shopper,
-      edit,
-      await marketFor(shop, tx.db, shopper, [...shopper.cart.items, ...edit.lines]),
-    );
-  });
+    const market = await marketFor(shop, tx.db, shopper, [...shopper.cart.items, ...edit.lines]);
+    return applyEdit(tx, shopper, edit, market);
+  }
+  return shop.store.write(change, { owner: userId });
+}
 
 /** Sets an order's quantities in the cart, and says what has changed since. */
 export const reorder = (shop, order) =>

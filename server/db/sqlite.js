@@ -21,19 +21,29 @@ export function connectSqlite({ file, standalone = false, readonly = false }) {
   sqlite.pragma('cache_size = -4000');
 
   const statements = new LRUCache({ max: 300, memoMethod: (text) => sqlite.prepare(text) });
-  const config = {
-    database: { prepare: (text) => statements.memo(text), close: () => sqlite.close() },
-  };
+  // SQLite rolls a transaction back by itself when the disk is full.
+  let begun = false;
+  function prepare(text) {
+    if (begun && !sqlite.inTransaction) throw new Error('The transaction was rolled back.');
+    return statements.memo(text);
+  }
+  const config = { database: { prepare, close: () => sqlite.close() } };
 
   class Driver extends SqliteDriver {
     // A plain BEGIN fails, instead of waiting, when another connection is writing.
     async beginTransaction(connection, { accessMode }) {
       const begin = accessMode === 'read only' ? 'begin' : 'begin immediate';
       await connection.executeQuery(CompiledQuery.raw(begin));
+      begun = true;
     }
 
-    // SQLite rolls back by itself when the disk is full; a second rollback would hide that error.
+    async commitTransaction(connection) {
+      await super.commitTransaction(connection);
+      begun = false;
+    }
+
     async rollbackTransaction(connection) {
+      begun = false;
       if (sqlite.inTransaction) await super.rollbackTransaction(connection);
     }
   }

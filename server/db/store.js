@@ -2,12 +2,56 @@
 // transaction first raises the `revision` counter and so holds its row. Writes that are waiting
 // share a transaction, each inside its own savepoint, so that one sync to disk serves them all.
 import { CompiledQuery } from 'kysely';
+import { inPipeline } from './pipeline.js';
 import { prepared } from './prepared.js';
 import { count, readCounter } from './rows.js';
 
 const WRITES_PER_COMMIT = 32;
 const SAVEPOINT = CompiledQuery.raw('savepoint work');
 const UNDO = CompiledQuery.raw('rollback to savepoint work');
+
+/** Gives a function of `(db, revision)` that reads the rows of `table` changed after that revision. */
+export const changedRows = (table, columns) =>
+  prepared((db, revision) => {
+    const changed = db.selectFrom(table).where('revision', '>', revision);
+    return columns ? changed.select(columns) : changed.selectAll();
+  });
+
+const isRejected = ({ status }) => status === 'rejected';
+
+/** Runs `jobs` side by side in a savepoint, or one by one if any fails. Gives a way to answer each. */
+async function attempt(tx, jobs) {
+  const [marked, ...outcomes] = await Promise.allSettled([
+    tx.db.executeQuery(SAVEPOINT),
+    ...jobs.map(async ({ work }) => work(tx)),
+  ]);
+  if (isRejected(marked)) throw marked.reason;
+  const failed = outcomes.find(isRejected);
+  if (!failed) return jobs.map((job, at) => () => job.resolve(outcomes[at].value));
+  await tx.db.executeQuery(UNDO).catch(() => Promise.reject(failed.reason));
+  if (jobs.length === 1) return [() => jobs[0].reject(failed.reason)];
+  return attemptInTurn(
+    tx,
+    jobs.map((job) => [job]),
+  );
+}
+
+async function attemptInTurn(tx, groups) {
+  const answers = [];
+  for (const jobs of groups) answers.push(...(await attempt(tx, jobs)));
+  return answers;
+}
+
+/** Each owner's first job in one group, then every other job by itself. */
+function grouped(jobs) {
+  const byOwner = new Map();
+  const alone = [];
+  for (const job of jobs) {
+    if (job.owner && !byOwner.has(job.owner)) byOwner.set(job.owner, job);
+    else alone.push([job]);
+  }
+  return byOwner.size > 0 ? [[...byOwner.values()], ...alone] : alone;
+}
 
 export async function createStore(db) {
   const watchers = new Map();
@@ -41,18 +85,7 @@ export async function createStore(db) {
       stamped.add(table);
       return revision;
     };
-    const answers = [];
-    for (const { work, resolve, reject } of jobs) {
-      await trx.executeQuery(SAVEPOINT);
-      try {
-        const result = await work({ db: trx, stamp });
-        answers.push(() => resolve(result));
-      } catch (error) {
-        await trx.executeQuery(UNDO).catch(() => Promise.reject(error));
-        answers.push(() => reject(error));
-      }
-    }
-    return { revision, answers };
+    return { revision, answers: await attemptInTurn({ db: trx, stamp }, grouped(jobs)) };
   }
 
   async function commitWaiting() {
@@ -61,9 +94,7 @@ export async function createStore(db) {
     if (waiting.length > 0) inTurn(commitWaiting);
     const stamped = new Set();
     try {
-      const { revision, answers } = await db
-        .transaction()
-        .execute((trx) => runAll(trx, jobs, stamped));
+      const { revision, answers } = await inPipeline(db, (trx) => runAll(trx, jobs, stamped));
       // The work is committed whatever happens now, and the next write or check reads what is missed.
       await follow(db, revision, stamped).catch(() => {});
       for (const answer of answers) answer();
@@ -85,17 +116,20 @@ export async function createStore(db) {
      * Runs `work(tx)` all or nothing, and resolves once it is on disk and watchers have seen it.
      * `tx.stamp(table)` gives the value for the `revision` column of a watched table's changed rows.
      * The work must wait for nothing but its own queries.
+     *
+     * Work that has an `owner` runs beside that of other owners, so it must change nothing that they
+     * read. It may be undone and run again.
      */
-    write: (work) =>
+    write: (work, { owner } = {}) =>
       new Promise((resolve, reject) => {
-        if (waiting.push({ work, resolve, reject }) === 1) inTurn(commitWaiting);
+        if (waiting.push({ work, owner, resolve, reject }) === 1) inTurn(commitWaiting);
       }),
 
-    /** Calls `apply(rows)` with the rows of `table` that any process changes, at least once each. */
-    watch(table, apply) {
-      const changedAfter = prepared((reader, revision) =>
-        reader.selectFrom(table).selectAll().where('revision', '>', revision),
-      );
+    /**
+     * Calls `apply(rows)` with the rows of `table` that any process changes, at least once each.
+     * `changedAfter(db, revision)` reads them.
+     */
+    watch(table, apply, changedAfter = changedRows(table)) {
       watchers.set(table, { changedAfter, apply });
     },
 

@@ -90,9 +90,8 @@ export async function takeClaims(tx, order, profileGstin) {
       packs: line.qty / line.packSize,
       savedPaise: line.savedPaise,
     }));
-  if (claims.length === 0) return;
-  await insertClaims(tx.db, claims);
-  await moveTotals(tx, claims, 1);
+  if (claims.length > 0)
+    await Promise.all([insertClaims(tx.db, claims), moveTotals(tx, claims, 1)]);
 }
 
 export async function releaseClaims(tx, orderId) {
