@@ -1,6 +1,5 @@
 import { gstinHint } from '#rules/gstin.js';
-import { contains, countRows } from '../db/rows.js';
-import { page } from '../http/schemas.js';
+import { pageOfArray } from '../http/schemas.js';
 import { outstanding } from '../payments/credit.js';
 import { found } from '../refusal.js';
 import { updateUser, userCodec } from './users.js';
@@ -30,22 +29,23 @@ export const readBuyer = async (db, userId) =>
   asBuyer(found(await buyers(db).where('users.id', '=', userId).executeTakeFirst(), 'buyer'));
 
 /** Newest first. */
-export async function listBuyers(db, query) {
-  const matching = buyers(db)
-    .$if(Boolean(query.q), (all) =>
-      all.where(contains(['businessName', 'email', 'gstin', 'phone'], query.q)),
-    )
-    .$if(query.creditApproved !== undefined, (all) =>
-      all.where('creditApproved', '=', Number(query.creditApproved)),
+export async function listBuyers({ store, directory }, query) {
+  const words = query.q?.toLowerCase();
+  let accounts = await directory();
+  if (words)
+    accounts = accounts.filter(
+      ({ names, contacts }) => names.includes(words) || contacts.includes(words),
     );
-  const rows = await matching
+  if (query.creditApproved !== undefined)
+    accounts = accounts.filter(({ creditApproved }) => creditApproved === query.creditApproved);
+  const list = pageOfArray(accounts, query);
+  if (list.items.length === 0) return list;
+  const userIds = list.items.map(({ userId }) => userId);
+  const rows = await buyers(store.db)
+    .where('users.id', 'in', userIds)
     .orderBy('users.id', 'desc')
-    .limit(query.limit)
-    .offset(query.cursor)
     .execute();
-  const everyone = !query.q && query.creditApproved === undefined;
-  const total = await countRows(everyone ? db.selectFrom('users') : matching);
-  return page(rows.map(asBuyer), total, query);
+  return { ...list, items: rows.map(asBuyer) };
 }
 
 export const setCredit = (shop, userId, changes) =>

@@ -5,7 +5,7 @@ import { outstandingOf } from '../payments/credit.js';
 import { findPincode } from '../pincodes/pincodes.js';
 import { invalidField, Refusal } from '../refusal.js';
 import { readAddress, storeAddress } from './addresses.js';
-import { userCodec } from './users.js';
+import { updateUser, userCodec } from './users.js';
 
 const profileRow = (db, userId) =>
   db
@@ -56,5 +56,6 @@ export const saveProfile = (shop, userId, input) =>
     await upsert(tx, 'profiles', 'userId', [
       { userId, businessName, buyerType, gstin, state, phone, billingAddressId: billing.id },
     ]);
+    await updateUser(tx, userId, {});
     return readProfile(tx.db, userId);
   });

@@ -20,7 +20,7 @@ export function cacheSessions(store) {
       .innerJoin('users', 'users.id', 'sessions.userId')
       .select(['userId', 'email', 'demoRole', 'expiresAt'])
       .where('tokenHash', '=', tokenHash)
-      .where('revision', 'is', null)
+      .where('sessions.revision', 'is', null)
       .executeTakeFirst();
   const cache = new LRUCache({
     max: 20_000,

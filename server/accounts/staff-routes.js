@@ -13,7 +13,7 @@ export async function staffBuyerRoutes(app, { shop }) {
       querystring: pageQuery.extend({ q: optionalText(), creditApproved: queryFlag.optional() }),
       gives: listOf(buyerSchema),
     }),
-    ({ query }) => listBuyers(db, query),
+    ({ query }) => listBuyers(shop, query),
   );
 
   app.get(

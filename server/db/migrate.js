@@ -1,7 +1,8 @@
 import { Migrator } from 'kysely';
 import * as initial from './migrations/001-initial.js';
+import * as staffSearch from './migrations/002-staff-search.js';
 
-const MIGRATIONS = { '001-initial': initial };
+const MIGRATIONS = { '001-initial': initial, '002-staff-search': staffSearch };
 
 const migrator = (db) => new Migrator({ db, provider: { getMigrations: async () => MIGRATIONS } });
 

@@ -32,10 +32,11 @@ async function statusCounts(db) {
 }
 
 /** Work to do comes oldest first, led by payments to check; finished orders come newest first. */
-export async function orderQueue(db, query) {
+export async function orderQueue(shop, query) {
+  const { db } = shop.store;
   const { status, q } = query;
   const counts = await statusCounts(db);
-  if (q) return { ...(await searchOrders(db, query)), counts };
+  if (q) return { ...(await searchOrders(shop, query)), counts };
   const inStatus = allOrders(db).where('status', '=', status);
   const queue = isOpen({ status })
     ? inStatus.orderBy('awaitingCheck', 'desc').orderBy('serial')

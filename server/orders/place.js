@@ -16,10 +16,7 @@ import { takeClaims } from '../offers/claims.js';
 import { outstandingOf } from '../payments/credit.js';
 import { refusal, refuseIf } from '../refusal.js';
 import { billingFor } from './billing.js';
-import { allOrders, orderCodec, orderCounter, statusCounter } from './records.js';
-
-// Orders sort by `serial`, which is the period followed by the number within it.
-const SERIALS_PER_PERIOD = 1e9;
+import { allOrders, orderCodec, orderCounter, serialOf, statusCounter } from './records.js';
 
 /** How each broken rule of a cart refuses an order, most telling first. */
 const VIOLATIONS = [
@@ -72,22 +69,18 @@ function checkBill({ totalPaise, violations, notices }, expectedTotalPaise) {
   }
 }
 
-async function checkPaymentMethod(shop, db, { buyer, credit }, paymentMethod, totalPaise) {
-  if (paymentMethod === 'credit') {
-    return refuseIf(
-      creditProblem(
-        { ...credit, outstandingPaise: await outstandingOf(db, buyer.userId) },
-        totalPaise,
-      ),
-    );
-  }
-  const [{ unpaid }] = await unpaidOnline(db, buyer.userId);
-  if (unpaid >= shop.settings.maxUnpaidOrders) {
-    throw refusal(
-      'too_many_unpaid',
-      `You have ${unpaid} unpaid ${unpaid === 1 ? 'order' : 'orders'}. Pay or cancel one first.`,
-    );
-  }
+/** What the buyer has yet to pay in this way: `outstandingPaise` on credit, or `unpaid` orders. */
+const readOwing = async (db, userId, paymentMethod) =>
+  paymentMethod === 'credit'
+    ? { outstandingPaise: await outstandingOf(db, userId) }
+    : (await unpaidOnline(db, userId))[0];
+
+function checkUnpaid({ maxUnpaidOrders }, { unpaid }) {
+  if (unpaid < maxUnpaidOrders) return;
+  throw refusal(
+    'too_many_unpaid',
+    `You have ${unpaid} unpaid ${unpaid === 1 ? 'order' : 'orders'}. Pay or cancel one first.`,
+  );
 }
 
 /** The catalogue in memory does not know of orders earlier in this commit, so the database decides. */
@@ -108,11 +101,8 @@ async function takeStock(tx, lines, market) {
 async function nextNumber(tx, now) {
   const period = orderPeriod(now);
   const counter = orderCounter(period);
-  const { [counter]: serial } = await count(tx, { [counter]: 1, [statusCounter('placed')]: 1 });
-  return {
-    number: orderNumber(period, serial),
-    serial: Number(period) * SERIALS_PER_PERIOD + serial,
-  };
+  const { [counter]: next } = await count(tx, { [counter]: 1, [statusCounter('placed')]: 1 });
+  return { number: orderNumber(period, next), serial: serialOf(period, next) };
 }
 
 const holdsSetAsidePacks = (lines, sections) =>
@@ -124,10 +114,18 @@ const holdsSetAsidePacks = (lines, sections) =>
 
 async function place(shop, tx, userId, request) {
   const { idempotencyKey, paymentMethod } = request;
-  const [earlier] = await ordersWithKey(tx.db, userId, idempotencyKey);
+  const online = paymentMethod === 'online';
+  const reading = [
+    ordersWithKey(tx.db, userId, idempotencyKey),
+    readShopper(tx.db, userId, request),
+    readOwing(tx.db, userId, paymentMethod),
+  ];
+  // An order already placed is the answer even if its address has since been removed.
+  await Promise.allSettled(reading);
+  const [earlier] = await reading[0];
   if (earlier) return orderCodec.fromRow(earlier);
 
-  const shopper = await readShopper(tx.db, userId, request);
+  const [, shopper, owing] = await Promise.all(reading);
   const { profile, cart, address, pincodeRecord } = shopper;
   if (!profile) throw refusal('invalid_input', 'Save your business profile before you order.');
   if ((request.cartVersion ?? cart.version) !== cart.version) {
@@ -148,14 +146,17 @@ async function place(shop, tx, userId, request) {
   const priced = priceCart(cart.items, market);
   checkBill(priced, request.expectedTotalPaise);
   const { violations, notices, savedPaise, ...bill } = priced;
-  await checkPaymentMethod(shop, tx.db, shopper, paymentMethod, bill.totalPaise);
-  await takeStock(tx, bill.lines, market);
+  if (online) checkUnpaid(shop.settings, owing);
+  else refuseIf(creditProblem({ ...shopper.credit, ...owing }, bill.totalPaise));
+  const [, numbers] = await Promise.all([
+    takeStock(tx, bill.lines, market),
+    nextNumber(tx, market.now),
+  ]);
 
   const createdAt = iso(market.now);
-  const online = paymentMethod === 'online';
   const order = {
     id: newId(),
-    ...(await nextNumber(tx, market.now)),
+    ...numbers,
     userId,
     idempotencyKey,
     createdAt,
@@ -191,9 +192,11 @@ async function place(shop, tx, userId, request) {
       },
     ],
   };
-  await insertOrder(tx.db, orderCodec.toRow(order));
-  await takeClaims(tx, order, profile.gstin);
-  await storeCart(tx, userId, { version: cart.version + 1, items: [] });
+  await Promise.all([
+    insertOrder(tx.db, orderCodec.toRow(order)),
+    takeClaims(tx, order, profile.gstin),
+    storeCart(tx, userId, { version: cart.version + 1, items: [] }),
+  ]);
   return order;
 }
 

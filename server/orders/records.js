@@ -25,6 +25,9 @@ export const statusCounter = (status) => `orders ${status}`;
 
 export const orderCounter = (period) => `order number ${period}`;
 
+/** What orders sort by: the period, followed by the number within it. */
+export const serialOf = (period, number) => Number(period) * 1e9 + number;
+
 /** With a buyer's `session`, another buyer's order is not found. */
 export async function readOrder(db, id, session) {
   const [order] = await readOrders(allOrders(db).where('id', '=', id));

@@ -16,7 +16,7 @@ export async function staffOrderRoutes(app, { shop }) {
       querystring: pageQuery.extend({ status: status.default('placed'), q: optionalText() }),
       gives: listOf(gives).extend({ counts: z.record(status, z.int()) }),
     }),
-    many(({ query }) => orderQueue(shop.store.db, query)),
+    many(({ query }) => orderQueue(shop, query)),
   );
 
   app.post(
