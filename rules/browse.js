@@ -13,16 +13,13 @@ export const PRICE_BANDS = [
 
 const ownPrice = (product) => product.unitPricePaise;
 
+const isEco = (product) => product.eco;
+const isInStock = (product) => !isOutOfStock(product);
+
 function bandOf(price) {
   let index = PRICE_BANDS.length - 1;
   while (price < PRICE_BANDS[index].minPricePaise) index--;
   return index;
-}
-
-function countOf(products, test) {
-  let count = 0;
-  for (const product of products) if (test(product)) count++;
-  return count;
 }
 
 /** A category's id with those of all categories under it. */
@@ -52,28 +49,35 @@ export function sortProducts(products, sort, priceOf = ownPrice) {
  * adds tests by name to `eco` and `inStock`.
  */
 export function filterProducts(products, filters, { priceOf = ownPrice, flags = {} } = {}) {
-  const tests = Object.entries({
-    eco: (product) => product.eco,
-    inStock: (product) => !isOutOfStock(product),
-    ...flags,
-  });
   const { brandId, minPricePaise = 0, maxPricePaise = Infinity } = filters;
-  const flagged = tests.reduce(
+  const flagged = Object.entries({ eco: isEco, inStock: isInStock, ...flags }).reduce(
     (kept, [name, test]) => (filters[name] ? kept.filter(test) : kept),
     products,
   );
   const items = [];
   const brands = new Map();
-  const priceBands = PRICE_BANDS.map((band) => ({ ...band, count: 0 }));
+  const inBand = PRICE_BANDS.map(() => 0);
+  let [eco, inStock] = [0, 0];
+  // One pass, since fetching a product from memory costs more than anything done with it.
   for (const product of flagged) {
     const price = priceOf(product);
-    const priceFits = price >= minPricePaise && price <= maxPricePaise;
     const brandFits = !brandId || product.brandId === brandId;
-    if (priceFits) brands.set(product.brandId, (brands.get(product.brandId) ?? 0) + 1);
-    if (brandFits) priceBands[bandOf(price)].count++;
-    if (priceFits && brandFits) items.push(product);
+    if (brandFits) inBand[bandOf(price)]++;
+    if (price < minPricePaise || price > maxPricePaise) continue;
+    const ofBrand = brands.get(product.brandId);
+    if (ofBrand) ofBrand.count++;
+    else brands.set(product.brandId, { count: 1 });
+    if (!brandFits) continue;
+    items.push(product);
+    if (isEco(product)) eco++;
+    if (isInStock(product)) inStock++;
   }
-  const counts = { brands: Object.fromEntries(brands), priceBands };
-  for (const [name, test] of tests) counts[name] = countOf(items, test);
+  const counts = {
+    brands: Object.fromEntries([...brands].map(([id, { count }]) => [id, count])),
+    priceBands: PRICE_BANDS.map((band, at) => ({ ...band, count: inBand[at] })),
+    eco,
+    inStock,
+  };
+  for (const [name, test] of Object.entries(flags)) counts[name] = items.filter(test).length;
   return { items, counts };
 }

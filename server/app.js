@@ -63,8 +63,8 @@ function readJson(app) {
   });
 }
 
-/** The shop's HTTP interface, not yet listening. Tests pass a serializer that checks each answer. */
-export async function buildApp(shop, { serializerCompiler = () => JSON.stringify } = {}) {
+/** The shop's HTTP interface, not yet listening. */
+export async function buildApp(shop) {
   const app = Fastify({
     loggerInstance: shop.log,
     logController: new LogController({ disableRequestLogging: true }),
@@ -76,7 +76,7 @@ export async function buildApp(shop, { serializerCompiler = () => JSON.stringify
     schemaController: {
       compilersFactory: {
         buildValidator: () => validatorCompiler,
-        buildSerializer: () => serializerCompiler,
+        buildSerializer: () => () => JSON.stringify,
       },
     },
   });

@@ -1,5 +1,6 @@
 // The whole catalogue is held in memory and follows the database, so browsing asks it nothing.
-import { asSold } from '#rules/products.js';
+import { asSold, isOutOfStock } from '#rules/products.js';
+import { changedRows } from '../db/store.js';
 import { sectionFromRow } from '../offers/records.js';
 import { recordFromRow, sharingProductReader } from './records.js';
 
@@ -11,6 +12,15 @@ const READERS = {
   products: sharingProductReader,
   sections: () => sectionFromRow,
 };
+
+const changedStock = changedRows('products', ['id', 'stock', 'revision', 'editRevision']);
+const changedProducts = changedRows('products');
+
+/** Most changes to products are sales, which need not be read whole. */
+async function productChanges(db, revision) {
+  const rows = await changedStock(db, revision);
+  return rows.some((row) => row.editRevision > revision) ? changedProducts(db, revision) : rows;
+}
 
 async function loadTable(db, table, apply) {
   for (let after = ''; ;) {
@@ -26,6 +36,11 @@ async function loadTable(db, table, apply) {
     after = rows.at(-1).id;
   }
 }
+
+const keepIn = (kept) => (name, build) => {
+  if (!kept.has(name)) kept.set(name, build());
+  return kept.get(name);
+};
 
 /**
  * Gives `categories`, `brands`, `products` and `sections`, each a Map by id that includes archived
@@ -48,6 +63,13 @@ export async function openCatalogue(store) {
   };
   const listeners = [];
   const views = new Map();
+  const stockViews = new Map();
+
+  function setStock(product, stock) {
+    const wasOut = isOutOfStock(product);
+    product.stock = stock;
+    if (isOutOfStock(product) !== wasOut) stockViews.clear();
+  }
 
   function apply(table, rows) {
     const read = READERS[table]();
@@ -57,7 +79,7 @@ export async function openCatalogue(store) {
       const version = versions[table].get(id);
       if (table === 'products' && version?.editRevision === editRevision) {
         version.revision = revision;
-        products.get(id).stock = row.stock;
+        setStock(products.get(id), row.stock);
         continue;
       }
       versions[table].set(id, { id, revision, editRevision });
@@ -67,22 +89,19 @@ export async function openCatalogue(store) {
     }
     if (edited.length === 0 || table === 'sections') return;
     views.clear();
+    stockViews.clear();
     for (const listener of listeners)
       listener({ products: [], brands: [], categories: [], [table]: edited });
   }
 
   for (const table of Object.keys(tables)) {
     await loadTable(store.db, table, (rows) => apply(table, rows));
-    store.watch(table, (rows) => apply(table, rows));
+    store.watch(table, (rows) => apply(table, rows), { products: productChanges }[table]);
   }
 
   const isListed = (product) => product.active && brands.get(product.brandId)?.active === true;
 
-  /** Keeps `build()` under `name` until a category, brand or product is edited. */
-  function view(name, build) {
-    if (!views.has(name)) views.set(name, build());
-    return views.get(name);
-  }
+  const view = keepIn(views);
 
   const all = () =>
     view('all', () => [...products.values()].sort((a, b) => (a.id < b.id ? -1 : 1)));
@@ -97,7 +116,10 @@ export async function openCatalogue(store) {
     ...tables,
     versions,
     isListed,
+    /** Keeps `build()` under `name` until a category, brand or product is edited. */
     view,
+    /** Like `view`, but also dropped when a product runs out or comes back. */
+    stockView: keepIn(stockViews),
     all,
     /** A brand's products, archived ones included. */
     ofBrand: (brandId) => view('byBrand', byBrand).get(brandId) ?? [],

@@ -1,38 +1,67 @@
+import { LRUCache } from 'lru-cache';
 import { categoryFamily, filterProducts, sortProducts } from '#rules/browse.js';
 import { skuKey } from '#rules/products.js';
 import { pageOfArray } from '../http/schemas.js';
 
-/** The listed products that a query draws on, in its order. A search keeps its ranking unless sorted. */
-async function candidates(shop, { q, sectionId, brandId, categoryId, sort }) {
-  const { catalogue } = shop;
-  // Search gives listed products only.
-  const scope = q ? [] : [catalogue.isListed];
-  if (brandId) scope.push((product) => product.brandId === brandId);
+/** Those of `products` in the query's category and section, in its order. */
+function narrowed({ categories, sections }, products, { categoryId, sectionId, sort }) {
+  let kept = products;
   if (categoryId) {
-    const family = categoryFamily([...catalogue.categories.values()], categoryId);
-    scope.push((product) => family.has(product.categoryId));
+    const family = categoryFamily([...categories.values()], categoryId);
+    kept = kept.filter((product) => family.has(product.categoryId));
   }
-  const section = catalogue.sections.get(sectionId);
-  if (sectionId) scope.push((product) => section?.offerPricePaise[product.id] !== undefined);
-  const narrow = (products) =>
-    sortProducts(
-      scope.reduce((kept, test) => kept.filter(test), products),
-      sort,
-    );
+  if (sectionId) {
+    const prices = sections.get(sectionId)?.offerPricePaise ?? {};
+    kept = kept.filter((product) => Object.hasOwn(prices, product.id));
+  }
+  return sortProducts(kept, sort);
+}
 
-  if (q) return narrow(await shop.search.find(q));
-  if (sectionId) return narrow(section?.productIds.map((id) => catalogue.products.get(id)) ?? []);
-  if (brandId && !catalogue.brands.has(brandId)) return [];
-  if (categoryId && !catalogue.categories.has(categoryId)) return [];
-  return catalogue.view(`list ${brandId ?? ''} ${categoryId ?? ''} ${sort}`, () =>
-    narrow(brandId ? catalogue.ofBrand(brandId) : catalogue.all()),
+/** Here the brand is a filter, so that the other brands keep their counts. */
+const searched = async ({ catalogue, search }, query) =>
+  filterProducts(narrowed(catalogue, await search.find(query.q), query), query);
+
+function browsed(catalogue, products, query) {
+  const shown = products.filter(
+    (product) =>
+      catalogue.isListed(product) && (!query.brandId || product.brandId === query.brandId),
+  );
+  return filterProducts(narrowed(catalogue, shown, query), query);
+}
+
+function ofSection(catalogue, query) {
+  const productIds = catalogue.sections.get(query.sectionId)?.productIds ?? [];
+  return browsed(
+    catalogue,
+    productIds.map((id) => catalogue.products.get(id)),
+    query,
   );
 }
 
+/** Most buyers ask for the same few lists, a page at a time, so recent ones are kept whole. */
+function ofShelf(catalogue, { cursor, limit, ...query }) {
+  const lists = catalogue.stockView(
+    'lists',
+    () =>
+      new LRUCache({
+        max: 1000,
+        maxSize: 500_000,
+        sizeCalculation: ({ items }) => items.length + 1,
+        memoMethod: (_key, _stale, { context: asked }) =>
+          browsed(
+            catalogue,
+            asked.brandId ? catalogue.ofBrand(asked.brandId) : catalogue.all(),
+            asked,
+          ),
+      }),
+  );
+  return lists.memo(JSON.stringify(query), { context: query });
+}
+
 export async function listProducts(shop, query) {
-  // Among search results the brand is a filter, so that the other brands keep their counts.
-  const products = await candidates(shop, query.q ? { ...query, brandId: undefined } : query);
-  const { items, counts } = filterProducts(products, query);
+  const { items, counts } = query.q
+    ? await searched(shop, query)
+    : (query.sectionId ? ofSection : ofShelf)(shop.catalogue, query);
   return { ...pageOfArray(items, query), counts };
 }
 

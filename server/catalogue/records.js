@@ -53,22 +53,23 @@ export const PRODUCT_DEFAULTS = {
   active: true,
 };
 
+// What filters read comes first, to lie together in memory.
 const productFields = (source) => ({
+  brandId: source.brandId,
+  unitPricePaise: source.unitPricePaise,
+  stock: source.stock,
+  packSize: source.packSize,
+  minOrderQty: source.minOrderQty,
+  eco: source.eco,
   id: source.id,
   sku: source.sku,
   name: source.name,
   description: source.description,
-  brandId: source.brandId,
   categoryId: source.categoryId,
   hsn: source.hsn,
   gstRatePct: source.gstRatePct,
   mrpPaise: source.mrpPaise,
-  unitPricePaise: source.unitPricePaise,
   unit: source.unit,
-  packSize: source.packSize,
-  minOrderQty: source.minOrderQty,
-  stock: source.stock,
-  eco: source.eco,
   images: source.images,
   slabs: source.slabs,
   active: source.active,
@@ -77,7 +78,8 @@ const productFields = (source) => ({
 
 const productCodec = codec({ json: ['images', 'slabs'], flags: ['eco', 'active'] });
 
-export const productFromRow = (row) => productCodec.fromRow(productFields(row));
+// Made by the literal last, so that every product has one compact shape, which lists scan quickly.
+export const productFromRow = (row) => productFields(productCodec.fromRow(row));
 
 const OFTEN_THE_SAME = ['description', 'brandId', 'categoryId', 'hsn', 'unit', 'updatedAt'];
 

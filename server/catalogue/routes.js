@@ -16,6 +16,7 @@ import {
 import { priceListLinks, priceListLinksSchema } from '../price-lists/links.js';
 import { found } from '../refusal.js';
 import { catalogueChanges } from './changes.js';
+import { productListJson } from './list-json.js';
 import { allBrands, allCategories, brandWithCount, listProducts } from './listing.js';
 import {
   categorySchema,
@@ -72,10 +73,13 @@ export async function catalogueRoutes(app, { shop }) {
 
   app.get(
     '/products',
-    route('Browse or search products', {
-      querystring: productQuery,
-      gives: listOf(productSchema).extend({ counts: countsSchema }),
-    }),
+    {
+      ...route('Browse or search products', {
+        querystring: productQuery,
+        gives: listOf(productSchema).extend({ counts: countsSchema }),
+      }),
+      serializerCompiler: () => productListJson,
+    },
     ({ query }) => listProducts(shop, query),
   );
 

@@ -57,6 +57,7 @@ const createTally = (size) => ({
   headScores: new Float32Array(size),
   otherScores: new Float32Array(size),
   purposeScores: new Float32Array(size),
+  steps: new Int32Array(size),
   slots: new Int32Array(size),
   count: 0,
 });
@@ -124,27 +125,45 @@ function nextBest(tally, products, parts, subject) {
   return withMostWords(tally, products, { wanted: all, fewest: half, goods: all, head });
 }
 
-/** Best first, by counting: a comparison sort of a large result would be most of the request. */
-function inOrder(found, { headScores, otherScores, purposeScores }, { products, nameLengths }) {
+/** The `found` slots that are worth showing. */
+function worthShowing(found, { headScores, otherScores }) {
   let [best, bestHead] = [0, 0];
   for (const slot of found) {
     const total = headScores[slot] + otherScores[slot];
-    if (total > best) [best, bestHead] = [total, headScores[slot]];
+    if (total <= best) continue;
+    best = total;
+    bestHead = headScores[slot];
   }
-  const steps = [];
-  for (const slot of found) {
-    const total = headScores[slot] + otherScores[slot];
-    // The head noun is judged alone too, or "A4 paper" would list every A4 folder.
-    if (total < best * WORTH_SHOWING || headScores[slot] < bestHead * WORTH_SHOWING) continue;
-    const product = products[slot];
+  // The head noun is judged alone too, or "A4 paper" would list every A4 folder.
+  return found.filter(
+    (slot) =>
+      headScores[slot] + otherScores[slot] >= best * WORTH_SHOWING &&
+      headScores[slot] >= bestHead * WORTH_SHOWING,
+  );
+}
+
+/** Best first, by counting: a comparison sort of a large result would be most of the request. */
+function inOrder(slots, tally, { products, nameLengths }) {
+  const { headScores, otherScores, purposeScores, steps } = tally;
+  let top = 0;
+  for (let at = 0; at < slots.length; at++) {
+    const slot = slots[at];
     const score =
-      total +
+      headScores[slot] +
+      otherScores[slot] +
       purposeScores[slot] * WEIGHT.purpose +
       nameLengths[slot] * WEIGHT.eachWordOfName +
-      (product.stock > 0 ? WEIGHT.inStock : 0);
-    (steps[Math.max(0, Math.round(score * SCORE_STEPS))] ??= []).push(product);
+      Math.min(1, products[slot].stock) * WEIGHT.inStock;
+    steps[at] = Math.max(0, score * SCORE_STEPS + 0.5);
+    top = Math.max(top, steps[at]);
   }
-  return [].concat(...steps.filter(Boolean).reverse());
+  const places = new Array(top + 2).fill(0);
+  for (let at = 0; at < slots.length; at++) places[top - steps[at] + 1]++;
+  for (let step = 1; step <= top; step++) places[step] += places[step - 1];
+  const ordered = new Array(slots.length);
+  for (let at = 0; at < slots.length; at++)
+    ordered[places[top - steps[at]]++] = products[slots[at]];
+  return ordered;
 }
 
 export function createRanker() {
@@ -177,6 +196,6 @@ export function createRanker() {
     const subject = bitsOf(parts, (part) => !part.isPurpose);
     let found = withAllWords(tally, candidates, products, subject);
     if (!found.length && allowPartial) found = nextBest(tally, products, parts, subject);
-    return inOrder(found, tally, productIndex);
+    return inOrder(worthShowing(found, tally), tally, productIndex);
   };
 }

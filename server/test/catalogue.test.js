@@ -1,10 +1,10 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { assertRefused } from './support/client.js';
-import { shopForFile } from './support/fixture.js';
+import { shopForFile, times } from './support/fixture.js';
 
 const { staff, addBuyer, addProduct, addSection } = await shopForFile();
-const buyer = await addBuyer();
+const buyer = await addBuyer({ creditLimitPaise: 1_00_000_00 });
 
 const edit = (product, changes) => staff.send('PATCH', `/staff/products/${product.id}`, changes);
 
@@ -42,6 +42,35 @@ test('a list filters, sorts, pages and counts', async () => {
     [(await list('')).total, (await staff.get(`/staff/products?brandId=${brandId}`)).total],
     [0, 4],
   );
+});
+
+test('a list that was just read shows the next sale, sell-out and edit', async () => {
+  const { id: brandId } = await staff.post('/staff/brands', { name: 'Followed' });
+  const pen = await addProduct({ brandId, stock: 50, name: 'पेन ₹ "blue"' });
+  const list = () => buyer.get(`/products?brandId=${brandId}&inStock=true`);
+  assert.deepEqual((await list()).items, [pen]);
+  await buyer.order([[pen, 20]], { paymentMethod: 'credit' });
+  assert.deepEqual((await list()).items, [{ ...pen, stock: 30 }]);
+  const last = await buyer.order([[pen, 30]], { paymentMethod: 'credit' });
+  const { items, counts } = await list();
+  assert.deepEqual([items, counts.inStock], [[], 0]);
+  await buyer.post(`/orders/${last.id}/cancel`);
+  assert.equal((await list()).total, 1);
+  const { body: repriced } = await edit(pen, { unitPricePaise: 90_00 });
+  assert.deepEqual((await list()).items, [repriced]);
+});
+
+test('a long list is compressed for a caller who accepts that', async () => {
+  const { id: brandId } = await staff.post('/staff/brands', { name: 'Long' });
+  await times(20, () => addProduct({ brandId, description: 'Smooth ink. '.repeat(150) }));
+  const ask = (encoding) =>
+    buyer.send('GET', `/products?brandId=${brandId}`, undefined, { 'accept-encoding': encoding });
+  const [packed, plain] = [await ask('gzip'), await ask('identity')];
+  assert.deepEqual(
+    [packed, plain].map(({ headers }) => headers.get('content-encoding')),
+    ['gzip', null],
+  );
+  assert.deepEqual([packed.body, packed.body.total], [plain.body, 20]);
 });
 
 test('an edit that breaks a price rule or repeats a SKU is refused by field', async () => {

@@ -7,14 +7,12 @@ import { actorsFor } from './actors.js';
 import { emptyDatabase } from './database.js';
 
 /** Every answer must be exactly what its route documents. */
-const checkedSerializer =
-  ({ schema }) =>
-  (data) => {
-    const text = JSON.stringify(data);
-    const sent = JSON.parse(text);
-    assert.deepEqual(sent, schema.parse(sent));
-    return text;
-  };
+async function checkAnswer({ routeOptions }, reply, data) {
+  const schema = routeOptions.schema?.response?.[reply.statusCode];
+  if (!schema) return;
+  const sent = JSON.parse(JSON.stringify(data));
+  assert.deepEqual(sent, schema.parse(sent));
+}
 
 /** Runs on with real time from wherever it is put. */
 function movableClock() {
@@ -41,7 +39,8 @@ export async function startShop({ demo = true, env, googleKeys, prepare } = {}) 
     { ...settings, storage: database.storage },
     { now: clock.now, googleKeys },
   );
-  const app = await buildApp(shop, { serializerCompiler: checkedSerializer });
+  const app = await buildApp(shop);
+  app.addHook('preSerialization', checkAnswer);
   await prepare?.(shop, app, clock);
   const url = await app.listen({ port: 0, host: '127.0.0.1' });
   const actors = demo ? await actorsFor(url) : {};
