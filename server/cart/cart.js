@@ -13,14 +13,16 @@ export async function marketFor(shop, db, shopper, lines) {
   const now = shop.now();
   const { seller } = shop.settings;
   const live = liveSections([...shop.catalogue.sections.values()], now);
-  const sections = live.filter(({ offerPricePaise }) =>
-    lines.some(({ productId }) => Object.hasOwn(offerPricePaise, productId)),
+  const offers = ({ offerPricePaise }, productId) => Object.hasOwn(offerPricePaise, productId);
+  const onOffer = [...new Set(lines.map(({ productId }) => productId))].filter((id) =>
+    live.some((section) => offers(section, id)),
   );
+  const sections = live.filter((section) => onOffer.some((id) => offers(section, id)));
   const deliveryState = shopper.address?.state ?? seller.state;
   return {
     now,
     productOf: shop.catalogue.productOf,
-    sections: await withClaims(db, sections, shopper.buyer),
+    sections: await withClaims(db, sections, shopper.buyer, onOffer),
     deliveryState,
     sameState: deliveryState === seller.state,
   };

@@ -10,10 +10,11 @@ const totalsOf = (db, sectionIds) =>
   db.selectFrom('packsTaken').select(PACKS).where('sectionId', 'in', sectionIds);
 
 /**
- * The sections' totals, whose `orderId` is null, and one buyer's claims. Accounts are one buyer if
- * they share a GSTIN, now or on an earlier claim. Each part of the union has an index of its own.
+ * The sections' totals, whose `orderId` is null, and one buyer's claims, some more than once.
+ * Accounts are one buyer if they share a GSTIN, now or on an earlier claim. Each part has an index of
+ * its own, which SQLite would pass over if it had to drop the repeats.
  */
-const readPacks = prepared((db, sectionIds, { userId, gstins }) => {
+const readPacks = prepared((db, sectionIds, { userId, gstins }, productIds) => {
   const claims = db
     .selectFrom('claims')
     .select([...PACKS, 'orderId'])
@@ -28,32 +29,46 @@ const readPacks = prepared((db, sectionIds, { userId, gstins }) => {
     ),
   ];
   return totalsOf(db, sectionIds)
+    .$if(productIds !== undefined, (totals) => totals.where('productId', 'in', productIds))
     .select(sql.lit(null).as('orderId'))
-    .union([claims.where('userId', '=', userId), ...(gstins.length > 0 ? sharingAGstin() : [])]);
+    .unionAll([claims.where('userId', '=', userId), ...(gstins.length > 0 ? sharingAGstin() : [])]);
 });
 
-const isLimited = (section) =>
-  section.maxPacksPerBuyer !== null || Object.keys(section.allocationPacks).length > 0;
+const isLimited = ({ maxPacksPerBuyer, packsLeft }) =>
+  maxPacksPerBuyer !== null || Object.keys(packsLeft).length > 0;
 
-/** The sections with the `packsLeft` and `packsClaimed` that pricing reads, for `{ userId, gstins }`. */
-export async function withClaims(db, sections, buyer) {
-  const counted = new Map(
-    sections.map((section) => [
-      section.id,
-      { ...section, packsLeft: { ...section.allocationPacks }, packsClaimed: {} },
-    ]),
+const setAside = ({ allocationPacks }, productIds = Object.keys(allocationPacks)) =>
+  Object.fromEntries(
+    productIds
+      .filter((id) => Object.hasOwn(allocationPacks, id))
+      .map((id) => [id, allocationPacks[id]]),
   );
-  const ids = sections.filter(isLimited).map(({ id }) => id);
-  const rows = ids.length > 0 ? await readPacks(db, ids, buyer) : [];
-  for (const { sectionId, productId, packs, orderId } of rows) {
-    const { packsLeft, packsClaimed, maxPacksPerBuyer } = counted.get(sectionId);
+
+/**
+ * The sections with the `packsLeft` and `packsClaimed` that pricing reads, for `{ userId, gstins }`.
+ * With `productIds`, they can price those products only.
+ */
+export async function withClaims(db, sections, buyer, productIds) {
+  const counted = sections.map((section) => ({
+    ...section,
+    packsLeft: setAside(section, productIds),
+    packsClaimed: {},
+  }));
+  const limited = new Map(counted.filter(isLimited).map((section) => [section.id, section]));
+  if (limited.size === 0) return counted;
+  const rows = await readPacks(db, [...limited.keys()], buyer, productIds);
+  const once = new Map(
+    rows.map((row) => [`${row.orderId} ${row.sectionId} ${row.productId}`, row]),
+  );
+  for (const { sectionId, productId, packs, orderId } of once.values()) {
+    const { packsLeft, packsClaimed, maxPacksPerBuyer } = limited.get(sectionId);
     if (orderId === null) {
       if (productId in packsLeft) packsLeft[productId] = Math.max(0, packsLeft[productId] - packs);
     } else if (maxPacksPerBuyer !== null) {
       packsClaimed[productId] = (packsClaimed[productId] ?? 0) + packs;
     }
   }
-  return [...counted.values()];
+  return counted;
 }
 
 const insertClaims = prepared((db, claims) => db.insertInto('claims').values(claims));
