@@ -30,12 +30,8 @@ export const readBuyer = async (db, userId) =>
 
 /** Newest first. */
 export async function listBuyers({ store, directory }, query) {
-  const words = query.q?.toLowerCase();
-  let accounts = await directory();
-  if (words)
-    accounts = accounts.filter(
-      ({ names, contacts }) => names.includes(words) || contacts.includes(words),
-    );
+  const { all, matching } = await directory();
+  let accounts = query.q ? matching(query.q) : all;
   if (query.creditApproved !== undefined)
     accounts = accounts.filter(({ creditApproved }) => creditApproved === query.creditApproved);
   const list = pageOfArray(accounts, query);

@@ -1,6 +1,7 @@
 // What staff search accounts by, held in memory from their first search. A database would have to
 // read every account to find a few letters from the middle of a name or a phone number.
 import { setImmediate as nextTurn } from 'node:timers/promises';
+import { isDeepStrictEqual } from 'node:util';
 import { prepared } from '../db/prepared.js';
 
 const ACCOUNTS_AT_ONCE = 500;
@@ -27,14 +28,42 @@ const namesOnOrders = (db, userIds) =>
 
 const searchable = (texts) => texts.join('\n').toLowerCase();
 
+/** Gives a function that finds the accounts whose `textOf` holds some words, in one scan of memory. */
+function finderOf(accounts, textOf) {
+  const texts = accounts.map(textOf);
+  const whole = texts.join('\0');
+  let end = 0;
+  const ends = Int32Array.from(texts, ({ length }) => (end += length + 1));
+  return (words) => {
+    const found = [];
+    for (let row = 0, at = whole.indexOf(words); at >= 0; at = whole.indexOf(words, ends[row])) {
+      while (ends[row] <= at) row++;
+      found.push(accounts[row]);
+    }
+    return found;
+  };
+}
+
+function listingOf(accounts) {
+  const all = accounts.sort((a, b) => (a.userId < b.userId ? 1 : -1));
+  const byName = finderOf(all, ({ names }) => names);
+  const byAnything = finderOf(all, ({ names, contacts }) => `${names}\n${contacts}`);
+  return {
+    all,
+    named: (words) => byName(words.toLowerCase()),
+    matching: (words) => byAnything(words.toLowerCase()),
+  };
+}
+
 /**
- * Gives a function that gives every account as it is now, newest first: `{ userId, creditApproved,
- * names, contacts }`. The last two are lower-case texts, and `names` includes former ones.
+ * Gives a function that gives the accounts as they are now, newest first, each with its `userId` and
+ * `creditApproved`: `all` of them, those `named(words)` now or on an order, and those
+ * `matching(words)` by name, email, GSTIN or phone.
  */
 export function createDirectory(db) {
   const byId = new Map();
   let last = { revision: 0, id: '' };
-  let newestFirst = [];
+  let listing;
   let turn = Promise.resolve();
 
   async function add(accounts) {
@@ -42,13 +71,15 @@ export function createDirectory(db) {
     for (const { userId, businessName } of await namesOnOrders(db, [...names.keys()]))
       names.get(userId).add(businessName);
     for (const { id, creditApproved, email, gstin, phone } of accounts) {
-      if (!byId.has(id))
-        byId.set(id, { userId: id, creditApproved: false, names: '', contacts: '' });
-      Object.assign(byId.get(id), {
+      const account = {
+        userId: id,
         creditApproved: Boolean(creditApproved),
         names: searchable([...names.get(id)]),
         contacts: searchable([email, gstin, phone]),
-      });
+      };
+      if (isDeepStrictEqual(account, byId.get(id))) continue;
+      byId.set(id, account);
+      listing = undefined;
     }
     const { revision, id } = accounts.at(-1);
     last = { revision, id };
@@ -57,9 +88,7 @@ export function createDirectory(db) {
   async function update() {
     for (let accounts; (accounts = await changedAccounts(db, last)).length > 0; await nextTurn())
       await add(accounts);
-    if (newestFirst.length < byId.size)
-      newestFirst = [...byId.values()].sort((a, b) => (a.userId < b.userId ? 1 : -1));
-    return newestFirst;
+    return (listing ??= listingOf([...byId.values()]));
   }
 
   return () => (turn = turn.then(update, update));

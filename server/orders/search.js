@@ -52,8 +52,7 @@ function* byReference(db, typed) {
 }
 
 async function* byBuyer({ store, directory }, typed) {
-  const words = typed.toLowerCase();
-  const buyers = (await directory()).filter(({ names }) => names.includes(words));
+  const buyers = (await directory()).named(typed);
   for (let at = 0; at < buyers.length; at += BUYERS_PER_SLICE) {
     if (at > 0) await nextTurn();
     const userIds = buyers.slice(at, at + BUYERS_PER_SLICE).map(({ userId }) => userId);
