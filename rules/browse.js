@@ -4,7 +4,7 @@ import { isOutOfStock, marginPct } from './products.js';
 export const SORTS = ['price', '-price', 'margin', '-margin'];
 
 /** Both ends are included. */
-export const PRICE_BANDS = [
+const PRICE_BANDS = [
   { label: 'Under ₹10', minPricePaise: 0, maxPricePaise: 9_99 },
   { label: '₹10 to ₹50', minPricePaise: 10_00, maxPricePaise: 49_99 },
   { label: '₹50 to ₹200', minPricePaise: 50_00, maxPricePaise: 199_99 },

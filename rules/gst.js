@@ -1,7 +1,7 @@
 import { apportion, share, sumOf } from './money.js';
 
 export const GST_RATES = [0, 5, 12, 18, 28];
-export const DELIVERY_PAISE = 150_00;
+const DELIVERY_PAISE = 150_00;
 export const FREE_DELIVERY_PAISE = 5000_00;
 
 function splitTax(amountPaise, gstRatePct, base, sameState) {

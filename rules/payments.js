@@ -5,17 +5,24 @@ import { HOUR, iso, MINUTE } from './time.js';
 
 const RETRY_WINDOW = 30 * MINUTE;
 const UNPAID_WINDOW = 24 * HOUR;
-const SET_ASIDE_WINDOW = 30 * MINUTE;
+export const SET_ASIDE_WINDOW = 30 * MINUTE;
 
-export const STOPPED_CLOCK = { payBy: null, clockLeftMs: null };
+const STOPPED_CLOCK = { payBy: null, clockLeftMs: null };
 
 export const duePaise = (order) =>
   order.status === 'cancelled' ? 0 : order.totalPaise - order.paidPaise;
 
 export const isPayable = (order) => order.paymentMethod === 'online' && duePaise(order) > 0;
 
-export const firstDeadline = (now, holdsSetAsidePacks) =>
-  iso(now + (holdsSetAsidePacks ? SET_ASIDE_WINDOW : UNPAID_WINDOW));
+export const holdsSetAsidePacks = (lines, sections) =>
+  lines.some(
+    (line) =>
+      sections.find(({ id }) => id === line.offerSectionId)?.allocationPacks[line.productId] !==
+      undefined,
+  );
+
+export const firstDeadline = (now, holdsSetAside) =>
+  iso(now + (holdsSetAside ? SET_ASIDE_WINDOW : UNPAID_WINDOW));
 
 export const isOverdue = (order, now) => order.payBy !== null && now >= Date.parse(order.payBy);
 

@@ -79,7 +79,7 @@ const productFields = (source) => ({
 const productCodec = codec({ json: ['images', 'slabs'], flags: ['eco', 'active'] });
 
 // Made by the literal last, so that every product has one compact shape, which lists scan quickly.
-export const productFromRow = (row) => productFields(productCodec.fromRow(row));
+const productFromRow = (row) => productFields(productCodec.fromRow(row));
 
 const OFTEN_THE_SAME = ['description', 'brandId', 'categoryId', 'hsn', 'unit', 'updatedAt'];
 

@@ -1,14 +1,12 @@
 // Every write goes through here. Writes run one after another, across all processes, because each
 // transaction first raises the `revision` counter and so holds its row. Writes that are waiting
-// share a transaction, each inside its own savepoint, so that one sync to disk serves them all.
-import { CompiledQuery } from 'kysely';
+// share a transaction, so that one sync to disk serves them all.
+import { runBatch } from './batch.js';
 import { inPipeline } from './pipeline.js';
 import { prepared } from './prepared.js';
 import { count, readCounter } from './rows.js';
 
 const WRITES_PER_COMMIT = 32;
-const SAVEPOINT = CompiledQuery.raw('savepoint work');
-const UNDO = CompiledQuery.raw('rollback to savepoint work');
 
 /** Gives a function of `(db, revision)` that reads the rows of `table` changed after that revision. */
 export const changedRows = (table, columns) =>
@@ -16,42 +14,6 @@ export const changedRows = (table, columns) =>
     const changed = db.selectFrom(table).where('revision', '>', revision);
     return columns ? changed.select(columns) : changed.selectAll();
   });
-
-const isRejected = ({ status }) => status === 'rejected';
-
-/** Runs `jobs` side by side in a savepoint, or one by one if any fails. Gives a way to answer each. */
-async function attempt(tx, jobs) {
-  const [marked, ...outcomes] = await Promise.allSettled([
-    tx.db.executeQuery(SAVEPOINT),
-    ...jobs.map(async ({ work }) => work(tx)),
-  ]);
-  if (isRejected(marked)) throw marked.reason;
-  const failed = outcomes.find(isRejected);
-  if (!failed) return jobs.map((job, at) => () => job.resolve(outcomes[at].value));
-  await tx.db.executeQuery(UNDO).catch(() => Promise.reject(failed.reason));
-  if (jobs.length === 1) return [() => jobs[0].reject(failed.reason)];
-  return attemptInTurn(
-    tx,
-    jobs.map((job) => [job]),
-  );
-}
-
-async function attemptInTurn(tx, groups) {
-  const answers = [];
-  for (const jobs of groups) answers.push(...(await attempt(tx, jobs)));
-  return answers;
-}
-
-/** Each owner's first job in one group, then every other job by itself. */
-function grouped(jobs) {
-  const byOwner = new Map();
-  const alone = [];
-  for (const job of jobs) {
-    if (job.owner && !byOwner.has(job.owner)) byOwner.set(job.owner, job);
-    else alone.push([job]);
-  }
-  return byOwner.size > 0 ? [[...byOwner.values()], ...alone] : alone;
-}
 
 export async function createStore(db) {
   const watchers = new Map();
@@ -85,7 +47,7 @@ export async function createStore(db) {
       stamped.add(table);
       return revision;
     };
-    return { revision, answers: await attemptInTurn({ db: trx, stamp }, grouped(jobs)) };
+    return { revision, answers: await runBatch({ db: trx, stamp }, jobs) };
   }
 
   async function commitWaiting() {
@@ -117,8 +79,10 @@ export async function createStore(db) {
      * `tx.stamp(table)` gives the value for the `revision` column of a watched table's changed rows.
      * The work must wait for nothing but its own queries.
      *
-     * Work that has an `owner` runs beside that of other owners, so it must change nothing that they
-     * read. It may be undone and run again.
+     * Work that has an `owner` runs beside that of other owners, and may not see their changes. If
+     * any of it fails, all is undone and run again one by one. So it must check what it shares after
+     * changing it, or first call `tx.reserve(name, amount, available)`, which fails when work side by
+     * side wants more than is available.
      */
     write: (work, { owner } = {}) =>
       new Promise((resolve, reject) => {

@@ -92,6 +92,16 @@ const moveTotals = (tx, claims, sign) =>
     })),
   );
 
+/** Keeps orders placed side by side from passing a limit together. `sections` are from `withClaims`. */
+export function reserveClaims(tx, lines, sections, { gstins }) {
+  const claimed = lines.filter((line) => line.offerSectionId);
+  for (const { offerSectionId, productId, qty, packSize } of claimed) {
+    const { packsLeft } = sections.find(({ id }) => id === offerSectionId);
+    tx.reserve(`${offerSectionId} ${productId}`, qty / packSize, packsLeft[productId] ?? Infinity);
+  }
+  if (claimed.length > 0) for (const gstin of gstins) tx.reserve(gstin, 1, 1);
+}
+
 export async function takeClaims(tx, order, profileGstin) {
   const claims = order.lines
     .filter((line) => line.offerSectionId)

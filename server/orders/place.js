@@ -12,7 +12,7 @@ import { readShopper } from '../cart/shopper.js';
 import { moveStock } from '../catalogue/records.js';
 import { prepared } from '../db/prepared.js';
 import { count, newId } from '../db/rows.js';
-import { takeClaims } from '../offers/claims.js';
+import { reserveClaims, takeClaims } from '../offers/claims.js';
 import { outstandingOf } from '../payments/credit.js';
 import { refusal, refuseIf } from '../refusal.js';
 import { billingFor } from './billing.js';
@@ -148,6 +148,7 @@ async function place(shop, tx, userId, request) {
   const { violations, notices, savedPaise, ...bill } = priced;
   if (online) checkUnpaid(shop.settings, owing);
   else refuseIf(creditProblem({ ...shopper.credit, ...owing }, bill.totalPaise));
+  reserveClaims(tx, bill.lines, market.sections, shopper.buyer);
   const [, numbers] = await Promise.all([
     takeStock(tx, bill.lines, market),
     nextNumber(tx, market.now),
@@ -202,4 +203,4 @@ async function place(shop, tx, userId, request) {
 
 /** Turns the cart into an order, checking everything again. One key always gives the same order. */
 export const placeOrder = (shop, userId, request) =>
-  shop.store.write((tx) => place(shop, tx, userId, request));
+  shop.store.write((tx) => place(shop, tx, userId, request), { owner: userId });

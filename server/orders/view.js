@@ -51,7 +51,7 @@ export const orderSchema = billSchema.extend({
   ),
 });
 
-export function orderView(shop, request, order) {
+function orderView(shop, request, order) {
   const { serial, idempotencyKey, billingSnapshot, clockLeftMs, firstFailedAt, ...shown } = order;
   return {
     ...shown,

@@ -4,6 +4,7 @@ import fc from 'fast-check';
 import { sumOf } from '#rules/money.js';
 import { iso, MINUTE } from '#rules/time.js';
 import { cancelOverdueOrders } from '../orders/cancel.js';
+import { placeOrder } from '../orders/place.js';
 import { shopForFile } from './support/fixture.js';
 
 const { shop, clock, staff, addBuyer, addProduct, addSection, pay } = await shopForFile({
@@ -15,6 +16,33 @@ const STOCK = 10_000;
 const GSTINS = ['29AAAAA1111A1Z5', '29AAAAA1111A1Z5', '29BBBBB2222B1Z5', null];
 const buyers = await Promise.all(GSTINS.map((gstin) => addBuyer({ gstin })));
 const filler = await addProduct({ unitPricePaise: 1000_00 });
+
+for (const [limit, limitsOf, racers] of [
+  ['packs set aside', (pen) => ({ allocationPacks: { [pen.id]: 1 } }), buyers.slice(1)],
+  ["a GSTIN's limit", () => ({ maxPacksPerBuyer: 1 }), buyers.slice(0, 2)],
+]) {
+  test(`orders in one commit cannot pass ${limit} together`, async () => {
+    const pen = await addProduct({ unitPricePaise: 1000, packSize: PACK });
+    await addSection([pen], limitsOf(pen));
+    const lines = [
+      [pen, PACK],
+      [filler, 1],
+    ];
+    const carts = await Promise.all(racers.map((buyer) => buyer.fill(lines)));
+    const [first, ...others] = await Promise.allSettled(
+      racers.map(({ userId, profile }, at) =>
+        placeOrder(shop, userId, {
+          addressId: profile.billingAddressId,
+          paymentMethod: 'online',
+          expectedTotalPaise: carts[at].totalPaise,
+          idempotencyKey: limit,
+        }),
+      ),
+    );
+    assert.equal(first.value.lines[0].unitPricePaise, 100);
+    for (const { reason } of others) assert.equal(reason?.error.code, 'price_changed');
+  });
+}
 
 const between = (min, max) => fc.integer({ min, max });
 const anyLimits = fc.record({
