@@ -3,10 +3,10 @@ import { useState } from 'react';
 import { isOpen, ORDER_STATUSES } from '#rules/orders.js';
 import { OrderCard } from '../../../components/order/OrderCard';
 import { PagedList } from '../../../components/PagedList';
-import { PillStrip } from '../../../components/PillStrip';
 import { useGo } from '../../../hooks/useGo';
 import { useOrderQueueInfiniteQuery } from '../../../store/staffOrdersApi';
 import { capitalised } from '../../../utils/text';
+import { PanelPills } from '../PanelPills';
 import { Tags } from '../RecordCard';
 import { useListSearch } from '../useListSearch';
 
@@ -32,7 +32,7 @@ export default function OrderQueue() {
     ? {
         icon: 'search-outline',
         title: 'No orders match',
-        message: 'Try part of the order number or the business name.',
+        message: 'Try the digits that end the order number, or part of the business name.',
       }
     : {
         icon: 'receipt-outline',
@@ -41,7 +41,7 @@ export default function OrderQueue() {
       };
   return (
     <>
-      <PillStrip
+      <PanelPills
         pills={ORDER_STATUSES.map((key) => ({
           key,
           label: capitalised(key),
