@@ -12,9 +12,18 @@ import {
   signedOut,
 } from './session';
 import { singleFlight } from './singleFlight';
+import { showToast } from './toast';
 
 const SIGN_OUT_WAIT_MS = 3000;
 
+/** Signs out an account that did not ask for it, and says so. */
+export const endSession = () => (dispatch, getState) => {
+  if (!selectSignedIn(getState())) return;
+  dispatch(signedOut());
+  dispatch(showToast('Your session has ended. Sign in again.'));
+};
+
+/** A shop with a new id, as after a restore, shares no session or catalogue with the one known here. */
 export const refreshShop = () => async (dispatch, getState) => {
   const result = await request('/shop');
   if (result.error) {
@@ -23,7 +32,7 @@ export const refreshShop = () => async (dispatch, getState) => {
   }
   const known = selectShop(getState());
   if (known && known.id !== result.data.id) {
-    dispatch(signedOut());
+    dispatch(endSession());
     dispatch(catalogueDropped());
   }
   dispatch(shopReceived(result.data));
@@ -47,13 +56,16 @@ export const refreshAll = singleFlight(async (dispatch, getState) => {
 });
 
 /** `method` is 'google', with `{ idToken }`, or 'demo', with `{ email, role }`. */
-export const signIn = (method, body) => async (dispatch, getState) => {
+export const signIn = (method, body) => async (dispatch) => {
+  // A new id that was noticed only afterwards would end the session just made.
+  const shop = await dispatch(refreshShop());
+  if (shop.error) return shop;
   const session = await request(`/auth/${method}`, { method: 'POST', body });
   if (session.error) return session;
   const { token, user } = session.data;
   const account = await request('/me', { headers: { Authorization: `Bearer ${token}` } });
   if (account.error) return account;
-  dispatch(await loadAccount({ shop: selectShop(getState()), user }));
+  dispatch(await loadAccount({ shop: shop.data, user }));
   dispatch(accountReceived({ ...account.data, token }));
   dispatch(refreshAll());
   return account;

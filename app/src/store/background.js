@@ -5,14 +5,13 @@ import { MINUTE } from '#rules/time.js';
 import { connectApi, request } from '../services/api';
 import { serverNow } from '../services/clock';
 import { onNetworkChange } from '../services/network';
-import { refreshAll } from './account';
+import { endSession, refreshAll } from './account';
 import { flushCart } from './cartSync';
 import { reachabilityChanged, selectOnline } from './connection';
 import { persist, restore } from './persistence';
 import { sectionsClockRead } from './sections';
 import { serverApi } from './serverApi';
-import { selectSignedIn, signedOut } from './session';
-import { showToast } from './toast';
+import { selectSignedIn } from './session';
 
 const CART_PAUSE_MS = 400;
 const RETRY_MS = 4000;
@@ -37,10 +36,7 @@ function connect({ dispatch, getState }) {
       dispatch(refreshAll());
       dispatch(serverApi.internalActions.onOnline());
     },
-    onUnauthorized() {
-      dispatch(signedOut());
-      dispatch(showToast('Your session has ended. Sign in again.'));
-    },
+    onUnauthorized: () => dispatch(endSession()),
   });
 }
 
