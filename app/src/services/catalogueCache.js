@@ -5,10 +5,12 @@ import { CACHE_PREFIX, clearCache, load } from './storage';
 const INDEX_KEY = `${CACHE_PREFIX}catalogue`;
 // Browsers hold 5 MB and Android 6 MB, at most 2 MB a row. The rest is left for carts.
 const BUDGET_CHARS = 3_500_000;
+const LEAST_BUDGET_CHARS = 200_000;
 const CHUNK_PRODUCTS = 150;
 
 // The brand's chunks as last read or written, so that an unchanged brand is not written again.
 const stored = new WeakMap();
+let budgetChars = BUDGET_CHARS;
 
 const chunkKey = (brandId, index) => `${INDEX_KEY}:${brandId}:${index}`;
 
@@ -64,17 +66,12 @@ export async function readCatalogue(shopId) {
   }
 }
 
-/** Keeps as many whole brands as fit, `firstBrandIds` before the rest. Resolves to those left out. */
-export async function writeCatalogue(
-  shopId,
-  { revision, brands, categories, byBrand },
-  firstBrandIds,
-) {
+async function writeWithinBudget(shopId, { revision, brands, categories, byBrand }, firstBrandIds) {
   const present = new Set(await AsyncStorage.getAllKeys());
   const keysByBrand = {};
   const missingBrandIds = [];
   const writes = [];
-  let room = BUDGET_CHARS - JSON.stringify([brands, categories]).length;
+  let room = budgetChars - JSON.stringify([brands, categories]).length;
   let full = false;
   for (const brandId of new Set([...firstBrandIds, ...byBrand.keys()])) {
     const products = byBrand.get(brandId);
@@ -88,24 +85,34 @@ export async function writeCatalogue(
     else {
       room -= entry.chars;
       keysByBrand[brandId] = entry.keys;
-      if (chunks.length) writes.push({ brandId, products, chunks, entry });
+      if (chunks.length) writes.push({ products, chunks, entry });
     }
   }
 
-  // The index goes last: chunks newer than it are harmless, since its revision fetches them again.
-  await clearCache(new Set([INDEX_KEY, ...Object.values(keysByBrand).flat()]));
-  for (const { brandId, products, chunks, entry } of writes) {
-    try {
-      await AsyncStorage.multiSet(chunks);
-      stored.set(products, entry);
-    } catch {
-      delete keysByBrand[brandId];
-      missingBrandIds.push(brandId);
-    }
+  // The index is away meanwhile, so that a write that is cut short leaves no cache that lacks products.
+  await clearCache(new Set(Object.values(keysByBrand).flat()));
+  for (const { products, chunks, entry } of writes) {
+    await AsyncStorage.multiSet(chunks);
+    stored.set(products, entry);
   }
   await AsyncStorage.setItem(
     INDEX_KEY,
     JSON.stringify({ shopId, revision, brands, categories, keysByBrand, missingBrandIds }),
   );
   return missingBrandIds;
+}
+
+/**
+ * Keeps as many whole brands as fit, `firstBrandIds` before the rest. Resolves to those left out.
+ * A device with less room than the budget gets half of it, until the next launch.
+ */
+export async function writeCatalogue(shopId, catalogue, firstBrandIds) {
+  try {
+    return await writeWithinBudget(shopId, catalogue, firstBrandIds);
+  } catch (error) {
+    await clearCache();
+    if (budgetChars / 2 < LEAST_BUDGET_CHARS) throw error;
+    budgetChars /= 2;
+    return writeCatalogue(shopId, catalogue, firstBrandIds);
+  }
 }
