@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { MINUTE } from '#rules/time.js';
 import { CHENNAI_ADDRESS } from '../server/test/support/actors.js';
 import { startBrowserShop } from './support/harness.js';
 import {
@@ -147,6 +148,25 @@ test('credit is offered only within the limit, and the account shows what is owe
   assert.ok(await app.role('radio', /^Credit/).isDisabled());
   await app.goto('account');
   await app.see(/Outstanding\s*₹11,800\.00/);
+});
+
+test('checkout says when an online order must be paid within 30 minutes', async () => {
+  const [plenty, scarce] = await Promise.all([shop.addProduct(), shop.addProduct()]);
+  await shop.addSection([plenty, scarce], { allocationPacks: { [scarce.id]: 5 } });
+  const warning = 'Pay within 30 minutes of placing it, or it is cancelled.';
+  const { app, buyer } = await checkOut([[plenty, 20]], { creditLimitPaise: 50_000_00 });
+  await app.see('1 × ₹1.00');
+  assert.equal(await app.text(warning).count(), 0);
+
+  await buyer.fill([[scarce, 20]]);
+  await app.goto('checkout');
+  await app.see(warning);
+  await app.role('radio', /Credit/).click();
+  await app.gone(warning);
+  await app.role('radio', /Pay online/).click();
+  await app.see(warning);
+  const order = await placeOrder({ app, buyer });
+  assert.equal(Date.parse(order.payBy) - Date.parse(order.createdAt), 30 * MINUTE);
 });
 
 test('the cart follows an address that is edited, and lets go of one that is removed', async () => {

@@ -1,11 +1,17 @@
 import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
 import { formatRupeesShort } from '#rules/money.js';
-import { freeCreditPaise } from '#rules/payments.js';
+import { freeCreditPaise, holdsSetAsidePacks, SET_ASIDE_WINDOW } from '#rules/payments.js';
+import { MINUTE } from '#rules/time.js';
 import { Icon } from '../../components/Icon';
+import { Notice } from '../../components/Notice';
 import { Section } from '../../components/Section';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
+import { selectSections } from '../../store/sections';
 import { colors, radius, space, tones } from '../../styles/theme';
+
+const PAY_SOON = `This order holds offer packs that are set aside. Pay within ${SET_ASIDE_WINDOW / MINUTE} minutes of placing it, or it is cancelled.`;
 
 function Tile({ icon, title, detail, selected, ...props }) {
   const tone = selected ? 'action' : 'neutral';
@@ -27,8 +33,9 @@ function Tile({ icon, title, detail, selected, ...props }) {
   );
 }
 
-/** `noCredit` is why this order cannot go on credit, if it cannot. */
-export function CheckoutPayment({ method, onChange, profile, noCredit }) {
+/** `noCredit` is why an order of these `lines` cannot go on credit, if it cannot. */
+export function CheckoutPayment({ method, onChange, profile, lines, noCredit }) {
+  const sections = useSelector(selectSections);
   const choice = (name) => ({ selected: method === name, onPress: () => onChange(name) });
   return (
     <Section title="Payment">
@@ -49,6 +56,11 @@ export function CheckoutPayment({ method, onChange, profile, noCredit }) {
           {...choice('credit')}
         />
       </View>
+      <Notice
+        tone="warning"
+        icon="time"
+        message={method === 'online' && holdsSetAsidePacks(lines, sections) && PAY_SOON}
+      />
       {noCredit && (
         <Text variant="small" tone="muted">
           {noCredit}

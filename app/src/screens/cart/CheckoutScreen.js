@@ -90,6 +90,7 @@ function CheckoutForm({ profile, addresses }) {
             method={checkout.paymentMethod}
             onChange={checkout.setPaymentMethod}
             profile={profile}
+            lines={cart.lines}
             noCredit={checkout.noCredit}
           />
         </View>
