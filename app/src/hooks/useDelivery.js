@@ -1,4 +1,5 @@
 import { deliveryProblem } from '#rules/delivery.js';
+import { pincode } from '#rules/inputs.js';
 import { useDeliveryAreaQuery } from '../store/deliveryApi';
 import { countOf } from '../utils/text';
 
@@ -7,7 +8,7 @@ import { countOf } from '../utils/text';
  * with delivering there or the `promise` of when. All are empty until that is known.
  */
 export function useDelivery(code) {
-  const complete = /^[1-9]\d{5}$/.test(code);
+  const complete = pincode.safeParse(code).success;
   const { currentData, error, isFetching } = useDeliveryAreaQuery(code, { skip: !complete });
   const record = complete ? currentData : undefined;
   const known = record || (complete && !isFetching && error?.status === 404);

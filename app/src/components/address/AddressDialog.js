@@ -9,16 +9,15 @@ import { INPUTS } from '../form/Field';
 import { FormDialog } from '../form/FormDialog';
 import { FormField } from '../form/FormField';
 import { Picker } from '../form/Picker';
-
-const FIELDS = ['pincode', 'label', 'line1', 'line2', 'city'];
+import { StreetFields, streetValues } from './StreetFields';
 
 /** Adds a delivery address, or changes `address`. `onSaved` takes the saved one. */
 export function AddressDialog({ address, onSaved, onClose }) {
   const [saveAddress] = useSaveAddressMutation();
-  const form = useSchemaForm(
-    addressInput,
-    Object.fromEntries(FIELDS.map((name) => [name, address?.[name] ?? ''])),
-  );
+  const form = useSchemaForm(addressInput, {
+    ...streetValues(address),
+    label: address?.label ?? '',
+  });
   const { record, problem, promise } = useDelivery(
     useWatch({ control: form.control, name: 'pincode' }),
   );
@@ -60,14 +59,7 @@ export function AddressDialog({ address, onSaved, onClose }) {
           onChange={setChosenState}
         />
       )}
-      <FormField form={form} name="line1" label="Address" autoComplete="address-line1" />
-      <FormField
-        form={form}
-        name="line2"
-        label="Area or landmark (optional)"
-        autoComplete="address-line2"
-      />
-      <FormField form={form} name="city" label="City" autoCapitalize="words" />
+      <StreetFields form={form} />
       <FormField
         form={form}
         name="label"

@@ -1,12 +1,12 @@
 import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
-import { gstinHint, gstinProblem, inputCreditWarning } from '#rules/gstin.js';
+import { gstinProblem, inputCreditWarning } from '#rules/gstin.js';
 import { gstin as gstinInput } from '#rules/inputs.js';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useCorrectGstinMutation } from '../../store/ordersApi';
-import { INPUTS } from '../form/Field';
 import { FormDialog } from '../form/FormDialog';
 import { FormField } from '../form/FormField';
+import { GstinField } from '../form/GstinField';
 import { Notice } from '../Notice';
 
 const schema = z.object({ gstin: gstinInput });
@@ -28,11 +28,10 @@ export function GstinDialog({ order, onClose }) {
       <FormField
         form={form}
         name="gstin"
-        label="GSTIN"
+        as={GstinField}
         hint="Leave it empty for a B2C invoice, which gives no input tax credit."
-        warning={gstinHint(gstin)}
+
         onSubmitEditing={save}
-        {...INPUTS.gstin}
       />
       <Notice
         tone="warning"

@@ -1,11 +1,12 @@
-import { useWatch } from 'react-hook-form';
 import { useSelector } from 'react-redux';
-import { GSTIN_STATE_MISMATCH, gstinHint, gstinProblem, gstinState } from '#rules/gstin.js';
+import { gstinProblem, gstinState } from '#rules/gstin.js';
 import { BUYER_TYPES, profileInput } from '#rules/inputs.js';
 import { STATES } from '#rules/states.js';
+import { StreetFields, streetValues } from '../../components/address/StreetFields';
 import { Button } from '../../components/Button';
 import { INPUTS } from '../../components/form/Field';
 import { FormField, FormPicker } from '../../components/form/FormField';
+import { GstinField } from '../../components/form/GstinField';
 import { LeaveGuard } from '../../components/form/LeaveGuard';
 import { SaveBar } from '../../components/form/SaveBar';
 import { Page, Screen } from '../../components/Screen';
@@ -25,16 +26,14 @@ const formValues = ({
   gstin,
   state = null,
   phone = '',
-  billingAddress = {},
+  billingAddress,
 }) => ({
   businessName,
   buyerType,
   gstin: gstin ?? '',
   state,
   phone,
-  billingAddress: Object.fromEntries(
-    ['line1', 'line2', 'city', 'pincode'].map((name) => [name, billingAddress[name] ?? '']),
-  ),
+  billingAddress: streetValues(billingAddress),
 });
 
 /** A new buyer sees this before the navigator exists, so `navigation` may be missing. */
@@ -45,20 +44,11 @@ export default function BusinessProfileScreen({ navigation }) {
   const toast = useToast();
   const [saveProfile] = useSaveProfileMutation();
   const form = useSchemaForm(profileInput, formValues(profile ?? {}));
-  const gstin = useWatch({ control: form.control, name: 'gstin' });
 
   function fillState(typed) {
     if (!gstinProblem(typed)) form.setValue('state', gstinState(typed), { shouldValidate: true });
   }
-  async function send(values) {
-    if (values.gstin && gstinState(values.gstin) !== values.state) {
-      return {
-        error: { ...GSTIN_STATE_MISMATCH, fields: { gstin: GSTIN_STATE_MISMATCH.message } },
-      };
-    }
-    return saveProfile(values);
-  }
-  const save = form.submit(send, () => {
+  const save = form.submit(saveProfile, () => {
     if (!navigation) return;
     toast('Business profile saved', 'success');
     navigation.goBack();
@@ -90,34 +80,22 @@ export default function BusinessProfileScreen({ navigation }) {
           <FormField
             form={form}
             name="gstin"
+            as={GstinField}
             label="GSTIN (optional)"
             hint="Needed to claim input tax credit. It fills in your state."
-            warning={gstinHint(gstin)}
+
             onChange={fillState}
-            {...INPUTS.gstin}
           />
           <FormField form={form} name="phone" label="Phone" {...INPUTS.phone} />
         </Section>
         <Section title="Billing address">
-          <FormField
-            form={form}
-            name="billingAddress.line1"
-            label="Address"
-            autoComplete="address-line1"
-          />
-          <FormField
-            form={form}
-            name="billingAddress.line2"
-            label="Area or landmark (optional)"
-            autoComplete="address-line2"
-          />
-          <FormField form={form} name="billingAddress.city" label="City" autoCapitalize="words" />
+          <StreetFields form={form} prefix="billingAddress." />
           <FormPicker
             form={form}
             name="state"
             label="State"
             options={STATES}
-            onChange={() => form.clearErrors(gstinProblem(gstin) ? [] : 'gstin')}
+            onChange={() => form.clearErrors(gstinProblem(form.getValues('gstin')) ? [] : 'gstin')}
           />
           <FormField
             form={form}

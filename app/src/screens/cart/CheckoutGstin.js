@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 import { gstinHint, gstinState, inputCreditWarning } from '#rules/gstin.js';
-import { Field, INPUTS } from '../../components/form/Field';
+import { INPUTS } from '../../components/form/Field';
+import { GstinField } from '../../components/form/GstinField';
 import { Notice } from '../../components/Notice';
 import { ChoiceRow } from '../../components/Rows';
 import { Section } from '../../components/Section';
@@ -31,17 +32,15 @@ export function CheckoutGstin({ invoice, profile, deliveryState }) {
         <ChoiceRow title={profile.gstin ? 'Another GSTIN' : 'Enter a GSTIN'} {...choice('typed')} />
       </View>
       {source === 'typed' && (
-        <Field
-          label="GSTIN"
+        <GstinField
           autoFocus
           value={typed}
           onChange={setTyped}
           error={typed.length === INPUTS.gstin.mask.length ? problem : null}
           hint="Registered in the billing or the delivery state."
-          {...INPUTS.gstin}
         />
       )}
-      <Notice tone="warning" message={gstinHint(gstin)} />
+      <Notice tone="warning" message={source === 'profile' && gstinHint(gstin)} />
       <Notice
         tone="warning"
         message={inputCreditWarning(gstin, deliveryState)}
