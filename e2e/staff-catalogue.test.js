@@ -220,7 +220,7 @@ test('staff add, reorder, rename, move and archive a category', async () => {
   await save(app, 'Stamps');
   assert.equal((await names())[family(second).length], 'Stamps');
 
-  await app.button('Edit Stamps').click();
+  await app.role('link', 'Stamps').click();
   await fillIn(app, { 'Category name': 'Seals', 'Search keywords (optional)': 'mohar' });
   await app.field('Under').selectOption(first.id);
   await app.screenshot('staff-category');
@@ -228,7 +228,7 @@ test('staff add, reorder, rename, move and archive a category', async () => {
   const seals = (await staff.get('/categories')).items[swapped.length];
   assert.deepEqual([seals.name, seals.parentId, seals.keywords], ['Seals', first.id, 'mohar']);
 
-  await app.button(`Edit ${second.name}`).click();
+  await app.role('link', new RegExp(`^${second.name}`)).click();
   await app.button('Archive category').click();
   await app.button('Archive').click();
   await app.see('Move its products and sub-categories elsewhere first');
@@ -238,6 +238,41 @@ test('staff add, reorder, rename, move and archive a category', async () => {
   await app.button('Archive').click();
   await app.button('Restore category').waitFor();
   assert.ok(!(await names()).includes('Seals'));
+});
+
+test('a reordering that fails at any step scrambles nothing, says so, and can be finished', async () => {
+  const under = async (parentId) =>
+    (await staff.get('/categories')).items.filter((category) => category.parentId === parentId);
+  const idsUnder = async (parentId) => (await under(parentId)).map(({ id }) => id);
+  const [first, second, ...rest] = await under(null);
+  const restIds = rest.map(({ id }) => id);
+  const children = () => Promise.all([first, second, ...rest].map(({ id }) => idsUnder(id)));
+  const childrenBefore = await children();
+
+  const app = await openAsStaff();
+  await app.button('Categories').click();
+  const saved = new Set();
+  let mayPass = 0;
+  await app.context.route('**/staff/categories/*', (route) => {
+    const { pathname } = new URL(route.request().url());
+    if (!saved.has(pathname) && mayPass-- <= 0) return route.fulfill({ status: 500, body: '' });
+    saved.add(pathname);
+    return route.continue();
+  });
+  const failure = app.text('The new order was not saved in full');
+  const settled = () => app.button(`Move ${rest[0].name} up`).click({ trial: true });
+  await app.button(`Move ${first.name} down`).click();
+  await failure.waitFor();
+  while (await failure.isVisible()) {
+    assert.deepEqual(await children(), childrenBefore);
+    assert.deepEqual((await idsUnder(null)).slice(2), restIds);
+    mayPass = 1;
+    await app.button('Retry').click();
+    await settled();
+  }
+  assert.ok(saved.size > 2);
+  assert.deepEqual(await idsUnder(null), [second.id, first.id, ...restIds]);
+  assert.deepEqual(await children(), childrenBefore);
 });
 
 test("a buyer's browser fetches no staff code, even from a staff link", async () => {

@@ -32,7 +32,7 @@ function CategoryRow({ category, categories, busy, onSwap }) {
   return (
     <View style={[layout.card, styles.row, active && parentId && styles.child]}>
       <Touchable
-        label={`Edit ${name}`}
+        role="link"
         style={styles.name}
         onPress={() => go.to('EditCategory', { categoryId: id })}
       >
@@ -68,7 +68,12 @@ export function CategoryList() {
             onPress={() => go.to('EditCategory')}
           />
         </View>
-        <Notice tone="danger" message={sorting.error?.message} onDismiss={sorting.reset} />
+        <Notice
+          tone="danger"
+          message={sorting.error && `The new order was not saved in full. ${sorting.error.message}`}
+          actions={[{ title: 'Retry', onPress: () => sort(sorting.originalArgs) }]}
+          onDismiss={sorting.reset}
+        />
       </Toolbar>
       <QueryView query={query}>
         {(categories) => (

@@ -1,6 +1,6 @@
 const STEP = 10;
 
-export const liveCategories = (categories) => categories.filter(({ active }) => active);
+const liveCategories = (categories) => categories.filter(({ active }) => active);
 
 /** The categories in use under `parentId`, or the main ones for null. */
 export const categoriesUnder = (categories, parentId) =>
@@ -25,12 +25,18 @@ export function lastSortUnder(categories, parentId) {
 
 /**
  * The `{ id, sort }` changes that swap two neighbours. `sort` runs through both levels, so a main
- * category takes its own along.
+ * category takes its own along. They are saved one by one, in an order in which no category passes
+ * another of its level but the one that it swaps with, so a failure midway scrambles nothing.
  */
 export function swapPositions(categories, one, other) {
   const partner = { [one.id]: other, [other.id]: one };
   const swapped = categories.map((category) => partner[category.id] ?? category);
-  return liveCategories(categoryTree(swapped)).flatMap(({ id, sort }, index) =>
-    sort === (index + 1) * STEP ? [] : { id, sort: (index + 1) * STEP },
-  );
+  const moves = liveCategories(categoryTree(swapped)).map(({ id, sort: from }, index) => ({
+    id,
+    from,
+    sort: (index + 1) * STEP,
+  }));
+  const earlier = moves.filter(({ from, sort }) => sort < from);
+  const later = moves.filter(({ from, sort }) => sort > from).reverse();
+  return [...earlier, ...later].map(({ id, sort }) => ({ id, sort }));
 }
