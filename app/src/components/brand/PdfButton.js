@@ -1,5 +1,5 @@
 import { useOnline } from '../../hooks/useOnline';
-import { PageButton } from '../order/InvoiceButton';
+import { PageButton } from '../PageButton';
 
 /** Opens one of a brand's documents. It waits for `url`, which only a fresh answer has. */
 export function PdfButton({ url, ...props }) {

@@ -1,16 +1,4 @@
-import { openBrowserAsync } from 'expo-web-browser';
-import { useOnline } from '../../hooks/useOnline';
-import { useToast } from '../../hooks/useToast';
-import { Button } from '../Button';
-
-/** Opens a page of the shop's. The `url` is known before the tap, or a browser blocks it as a popup. */
-export function PageButton({ url, ...props }) {
-  const online = useOnline();
-  const toast = useToast();
-  const open = () =>
-    openBrowserAsync(url).catch(() => toast('No browser could open this page.', 'danger'));
-  return <Button disabled={!online} onPress={open} {...props} />;
-}
+import { PageButton } from '../PageButton';
 
 /** Draws nothing until the order is invoiced. Other props go to the Button. */
 export function InvoiceButton({ order, ...props }) {

@@ -3,8 +3,7 @@ import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { AddressDialog } from '../../components/address/AddressDialog';
 import { Button } from '../../components/Button';
-import { Dialog } from '../../components/Dialog';
-import { Notice } from '../../components/Notice';
+import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { Page, Screen } from '../../components/Screen';
 import { Section } from '../../components/Section';
 import { EmptyState, QueryView } from '../../components/States';
@@ -16,22 +15,16 @@ import { layout } from '../../styles/theme';
 import { formatAddress } from '../../utils/addresses';
 
 function RemoveDialog({ address, onClose }) {
-  const [remove, { isLoading, error }] = useRemoveAddressMutation();
-  async function confirm() {
-    if ((await remove(address)).data) onClose();
-  }
+  const [remove, mutation] = useRemoveAddressMutation();
   return (
-    <Dialog
+    <ConfirmDialog
       title={`Remove ${address.label}?`}
       message="Orders already placed still go there."
+      confirmTitle="Remove address"
+      mutation={mutation}
+      onConfirm={() => remove(address)}
       onClose={onClose}
-      actions={[
-        { title: 'Keep it', onPress: onClose },
-        { title: 'Remove address', kind: 'danger', busy: isLoading, onPress: confirm },
-      ]}
-    >
-      <Notice tone="danger" message={error?.message} />
-    </Dialog>
+    />
   );
 }
 

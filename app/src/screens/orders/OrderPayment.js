@@ -1,7 +1,7 @@
 import { formatRupees } from '#rules/money.js';
 import { formatDateTime } from '#rules/time.js';
 import { Notice } from '../../components/Notice';
-import { PageButton } from '../../components/order/InvoiceButton';
+import { PageButton } from '../../components/PageButton';
 import { PaymentChip } from '../../components/order/StatusChip';
 import { ValueRow } from '../../components/Rows';
 import { Section } from '../../components/Section';

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { Button } from '../../../components/Button';
-import { Dialog } from '../../../components/Dialog';
+import { ConfirmDialog } from '../../../components/ConfirmDialog';
 import { Notice } from '../../../components/Notice';
 
 /**
@@ -8,25 +8,29 @@ import { Notice } from '../../../components/Notice';
  * `effect` says what archiving does.
  */
 export function ArchiveButton({ record, useSave, noun, verb = 'Archive', effect, onDone }) {
-  const [save, { isLoading, error, reset }] = useSave();
+  const [save, mutation] = useSave();
   const [asking, setAsking] = useState(false);
+
   async function toggle() {
-    const { data } = await save({ id: record.id, active: !record.active });
-    if (!data) return;
-    setAsking(false);
-    onDone?.(data);
+    const result = await save({ id: record.id, active: !record.active });
+    if (result.data) onDone?.(result.data);
+    return result;
   }
-  const cancel = () => {
+  function close() {
     setAsking(false);
-    reset();
-  };
-  const failure = <Notice tone="danger" message={error?.message} />;
+    mutation.reset();
+  }
 
   if (!record.active) {
     return (
       <>
-        {failure}
-        <Button title={`Restore ${noun}`} kind="secondary" busy={isLoading} onPress={toggle} />
+        <Notice tone="danger" message={mutation.error?.message} />
+        <Button
+          title={`Restore ${noun}`}
+          kind="secondary"
+          busy={mutation.isLoading}
+          onPress={toggle}
+        />
       </>
     );
   }
@@ -34,17 +38,14 @@ export function ArchiveButton({ record, useSave, noun, verb = 'Archive', effect,
     <>
       <Button title={`${verb} ${noun}`} kind="danger" onPress={() => setAsking(true)} />
       {asking && (
-        <Dialog
+        <ConfirmDialog
           title={`${verb} this ${noun}?`}
           message={`${effect} You can restore it later.`}
-          onClose={cancel}
-          actions={[
-            { title: 'Keep it', onPress: cancel },
-            { title: verb, kind: 'danger', busy: isLoading, onPress: toggle },
-          ]}
-        >
-          {failure}
-        </Dialog>
+          confirmTitle={verb}
+          mutation={mutation}
+          onConfirm={toggle}
+          onClose={close}
+        />
       )}
     </>
   );

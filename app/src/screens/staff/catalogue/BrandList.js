@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { View } from 'react-native';
+import { BrandLogo } from '../../../components/brand/BrandLogo';
 import { Button } from '../../../components/Button';
-import { Picture } from '../../../components/Picture';
 import { SearchBox } from '../../../components/SearchBox';
 import { QueryView } from '../../../components/States';
 import { Tag } from '../../../components/Tag';
@@ -18,7 +18,7 @@ export function BrandList() {
   const wanted = search.trim().toLowerCase();
   const renderBrand = (brand) => (
     <CardLink
-      left={<Picture url={brand.logoUrl} size={size.input} icon="pricetag-outline" />}
+      left={<BrandLogo brand={brand} size={size.input} />}
       title={brand.name}
       detail={countOf(brand.productCount, 'product')}
       right={brand.active ? null : <Tag label="Archived" />}

@@ -5,8 +5,9 @@ import { Section } from '../../../components/Section';
 import { useSchemaForm } from '../../../hooks/useSchemaForm';
 import { useSaveBrandMutation, useStaffBrandQuery } from '../../../store/staffCatalogueApi';
 import { changesTo } from './changesTo';
-import { EditScreen, WhenLoaded } from './EditScreen';
+import { EditScreen } from './EditScreen';
 import { PictureField } from './PictureField';
+import { WhenLoaded } from './WhenLoaded';
 
 function BrandForm({ title, brand }) {
   const [original] = useState(brand);

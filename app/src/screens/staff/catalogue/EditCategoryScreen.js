@@ -7,7 +7,8 @@ import { useSaveCategoryMutation, useStaffCategoriesQuery } from '../../../store
 import { ArchiveButton } from './ArchiveButton';
 import { categoriesUnder, lastSortUnder } from './categoryTree';
 import { changesTo } from './changesTo';
-import { EditScreen, WhenLoaded } from './EditScreen';
+import { EditScreen } from './EditScreen';
+import { WhenLoaded } from './WhenLoaded';
 
 function CategoryForm({ categoryId, categories }) {
   const category = categories.find(({ id }) => id === categoryId);

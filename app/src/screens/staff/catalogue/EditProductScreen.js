@@ -6,9 +6,10 @@ import { useSchemaForm } from '../../../hooks/useSchemaForm';
 import { useSaveProductMutation, useStaffProductQuery } from '../../../store/staffCatalogueApi';
 import { ArchiveButton } from './ArchiveButton';
 import { changesTo } from './changesTo';
-import { EditScreen, WhenLoaded } from './EditScreen';
+import { EditScreen } from './EditScreen';
 import { ProductFields } from './ProductFields';
 import { ProductSections } from './ProductSections';
+import { WhenLoaded } from './WhenLoaded';
 
 const productForm = productInput
   .omit({ active: true })

@@ -2,19 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { LeaveGuard } from '../../../components/form/LeaveGuard';
 import { SaveBar } from '../../../components/form/SaveBar';
 import { Page, Screen } from '../../../components/Screen';
-import { QueryView } from '../../../components/States';
 import { useGo } from '../../../hooks/useGo';
 import { useToast } from '../../../hooks/useToast';
-
-/** Draws `children(data)`, a whole screen, once `query` has data. A skipped query gives undefined. */
-export function WhenLoaded({ title, query, children }) {
-  if (query.isUninitialized || query.currentData !== undefined) return children(query.currentData);
-  return (
-    <Screen title={title}>
-      <QueryView query={query} />
-    </Screen>
-  );
-}
 
 /**
  * A form's screen, which closes once `send(values)` has saved. `next(saved)` may give the

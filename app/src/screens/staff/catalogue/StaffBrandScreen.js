@@ -1,7 +1,7 @@
 import { View } from 'react-native';
+import { BrandLogo } from '../../../components/brand/BrandLogo';
 import { Button } from '../../../components/Button';
 import { Notice } from '../../../components/Notice';
-import { Picture } from '../../../components/Picture';
 import { LinkRow } from '../../../components/Rows';
 import { Page, Screen } from '../../../components/Screen';
 import { Section } from '../../../components/Section';
@@ -17,7 +17,7 @@ import {
 import { layout, size } from '../../../styles/theme';
 import { ArchiveButton } from './ArchiveButton';
 import { editionFacts } from './editionFacts';
-import { WhenLoaded } from './EditScreen';
+import { WhenLoaded } from './WhenLoaded';
 
 function CatalogueTag({ catalogue: { active, notFound } }) {
   if (!active) return <Tag label="Retired" />;
@@ -74,7 +74,7 @@ export default function StaffBrandScreen({ route }) {
             )}
             <Section>
               <View style={layout.spread}>
-                <Picture url={brand.logoUrl} size={size.input} icon="pricetag-outline" />
+                <BrandLogo brand={brand} size={size.input} />
                 <Text variant="small" tone="muted" style={layout.fill}>
                   {brand.about ?? 'No line about the maker yet.'}
                 </Text>

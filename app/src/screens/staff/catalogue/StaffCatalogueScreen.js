@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { Button } from '../../../components/Button';
 import { Notice } from '../../../components/Notice';
-import { PageButton } from '../../../components/order/InvoiceButton';
+import { PageButton } from '../../../components/PageButton';
 import { Pill } from '../../../components/Pill';
 import { Screen } from '../../../components/Screen';
 import { SearchBox } from '../../../components/SearchBox';

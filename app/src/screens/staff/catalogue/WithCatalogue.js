@@ -1,7 +1,7 @@
 import { Screen } from '../../../components/Screen';
 import { EmptyState, Skeleton } from '../../../components/States';
 import { useStaffCataloguesQuery } from '../../../store/staffCatalogueApi';
-import { WhenLoaded } from './EditScreen';
+import { WhenLoaded } from './WhenLoaded';
 
 /** Draws `children(catalogue)`, a whole screen, once that is known. */
 export function WithCatalogue({ brandId, catalogueId, children }) {

@@ -3,8 +3,7 @@ import { useSelector } from 'react-redux';
 import { formatCount, formatRupees } from '#rules/money.js';
 import { stateTaxName } from '#rules/states.js';
 import { formatMonth, fromIndianTime, indianTime, twoDigits } from '#rules/time.js';
-import { PageButton } from '../../../components/order/InvoiceButton';
-import { PillStrip } from '../../../components/PillStrip';
+import { PageButton } from '../../../components/PageButton';
 import { Divider, ValueRow } from '../../../components/Rows';
 import { Page } from '../../../components/Screen';
 import { Section } from '../../../components/Section';
@@ -14,6 +13,7 @@ import { useOnReturn } from '../../../hooks/useOnReturn';
 import { serverNow } from '../../../services/clock';
 import { selectShop } from '../../../store/session';
 import { useInvoiceReportQuery } from '../../../store/staffOrdersApi';
+import { PanelPills } from '../PanelPills';
 
 // GST records are kept for 72 months after the annual return is due, which can be 21 months on.
 const MONTHS_OFFERED = 96;
@@ -74,7 +74,7 @@ export default function InvoiceReport() {
   const { label } = months.find(({ key }) => key === month);
   return (
     <>
-      <PillStrip pills={months} selectedKey={month} onSelect={setMonth} />
+      <PanelPills pills={months} selectedKey={month} onSelect={setMonth} />
       <QueryView query={query}>{(report) => <Report report={report} month={label} />}</QueryView>
     </>
   );

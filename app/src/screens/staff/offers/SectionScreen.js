@@ -7,8 +7,7 @@ import { sectionPhase } from '#rules/offers.js';
 import { formatPacks } from '#rules/quantities.js';
 import { AwaitCatalogue } from '../../../components/BrowseScreen';
 import { Button } from '../../../components/Button';
-import { Dialog } from '../../../components/Dialog';
-import { Notice } from '../../../components/Notice';
+import { ConfirmDialog } from '../../../components/ConfirmDialog';
 import { Divider, ValueRow } from '../../../components/Rows';
 import { Footer, Page, Screen } from '../../../components/Screen';
 import { Section } from '../../../components/Section';
@@ -51,20 +50,16 @@ function Results({ section }) {
 }
 
 function EndDialog({ section, onClose }) {
-  const [endSection, { isLoading, error }] = useEndSectionMutation();
-  const end = async () => (await endSection(section.id)).data && onClose();
+  const [endSection, mutation] = useEndSectionMutation();
   return (
-    <Dialog
+    <ConfirmDialog
       title={`End ${section.title}?`}
       message="Carts go back to the usual prices at once. Orders already placed keep theirs."
+      confirmTitle="End section"
+      mutation={mutation}
+      onConfirm={() => endSection(section.id)}
       onClose={onClose}
-      actions={[
-        { title: 'Keep it', onPress: onClose },
-        { title: 'End section', kind: 'danger', busy: isLoading, onPress: end },
-      ]}
-    >
-      <Notice tone="danger" message={error?.message} />
-    </Dialog>
+    />
   );
 }
 

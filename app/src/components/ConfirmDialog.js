@@ -1,0 +1,24 @@
+import { Dialog } from './Dialog';
+import { Notice } from './Notice';
+
+/**
+ * Asks before something is removed or ended. `onConfirm` gives `{ data }` or `{ error }`, as a
+ * mutation's trigger does, and `mutation` is that mutation's state.
+ */
+export function ConfirmDialog({ confirmTitle, mutation, onConfirm, onClose, ...props }) {
+  async function confirm() {
+    if (!(await onConfirm()).error) onClose();
+  }
+  return (
+    <Dialog
+      {...props}
+      onClose={onClose}
+      actions={[
+        { title: 'Keep it', onPress: onClose },
+        { title: confirmTitle, kind: 'danger', busy: mutation.isLoading, onPress: confirm },
+      ]}
+    >
+      <Notice tone="danger" message={mutation.error?.message} />
+    </Dialog>
+  );
+}
