@@ -2,13 +2,34 @@ import assert from 'node:assert/strict';
 import { readFile } from 'node:fs/promises';
 import { test } from 'node:test';
 import { DAY, formatMonth } from '#rules/time.js';
-import { startBrowserShop } from './support/harness.js';
+import { PHONE, startBrowserShop, WIDE } from './support/harness.js';
 import { findPincode, switchOffPincode, screenText } from './support/staff.js';
 
 const { shop, openApp } = await startBrowserShop();
 
 const openTab = (tab) => openApp({ as: shop.staff, link: `staff?tab=${tab}` });
 const pincode = (code) => shop.staff.get(`/pincodes/${code}`);
+
+test('on a phone, arrows show that the tabs run on, and lead to the rest', async () => {
+  const app = await openApp({ as: shop.staff, link: 'staff' });
+  const isInSight = async (name) => {
+    const { x, width } = await app.tab(name).first().boundingBox();
+    return x >= 0 && x + width <= PHONE.width;
+  };
+  await app.button('More tabs').waitFor();
+  assert.deepEqual(
+    [await isInSight('Invoices'), await app.button('Earlier tabs').count()],
+    [false, 0],
+  );
+  await app.button('More tabs').click();
+  await app.button('More tabs').waitFor({ state: 'hidden' });
+  assert.ok(await isInSight('Invoices'));
+  await app.button('Earlier tabs').click();
+  await app.button('Earlier tabs').waitFor({ state: 'hidden' });
+
+  await app.page.setViewportSize(WIDE);
+  await app.button('More tabs').waitFor({ state: 'hidden' });
+});
 
 test('a pincode is switched off, and stays listed', async () => {
   const app = await switchOffPincode(openApp, shop, '110002');

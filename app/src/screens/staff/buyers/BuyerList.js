@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { formatRupeesShort } from '#rules/money.js';
 import { PagedList } from '../../../components/PagedList';
-import { PillStrip } from '../../../components/PillStrip';
 import { useGo } from '../../../hooks/useGo';
 import { useBuyersInfiniteQuery } from '../../../store/staffBuyersApi';
+import { PanelPills } from '../PanelPills';
 import { RecordCard } from '../RecordCard';
 import { useListSearch } from '../useListSearch';
 
@@ -11,6 +11,12 @@ const PILLS = [
   { key: 'all', label: 'All' },
   { key: 'credit', label: 'With credit' },
 ];
+
+const EMPTY = {
+  all: { title: 'No buyers yet', message: 'They are listed once they have signed in.' },
+  credit: { title: 'No buyer has credit', message: 'Open a buyer under All to approve it.' },
+  search: { title: 'No buyers match', message: 'Try part of the name or the phone number.' },
+};
 
 const tagsOf = ({ creditApproved, creditLimitPaise, outstandingPaise, gstinHint }) => [
   creditApproved && { label: `Limit ${formatRupeesShort(creditLimitPaise)}`, tone: 'success' },
@@ -25,17 +31,11 @@ export default function BuyerList() {
   const query = useBuyersInfiniteQuery(q || shown === 'all' ? { q } : { creditApproved: true });
   return (
     <>
-      <PillStrip pills={PILLS} selectedKey={shown} onSelect={setShown} search={search} />
+      <PanelPills pills={PILLS} selectedKey={shown} onSelect={setShown} search={search} />
       <PagedList
         query={query}
         keyOf={({ userId }) => userId}
-        empty={{
-          icon: 'people-outline',
-          title: q ? 'No buyers match' : 'No buyer has credit',
-          message: q
-            ? 'Try part of the name or the phone number.'
-            : 'Open a buyer under All to approve it.',
-        }}
+        empty={{ icon: 'people-outline', ...EMPTY[q ? 'search' : shown] }}
         renderItem={(buyer) => (
           <RecordCard
             role="link"

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { PillStrip } from '../../../components/PillStrip';
+import { PanelPills } from '../PanelPills';
 import { BrandList } from './BrandList';
 import { CategoryList } from './CategoryList';
 import { ProductList } from './ProductList';
@@ -12,7 +12,7 @@ export default function CataloguePanel() {
   const List = LISTS[shown];
   return (
     <>
-      <PillStrip pills={PILLS} selectedKey={shown} onSelect={setShown} />
+      <PanelPills pills={PILLS} selectedKey={shown} onSelect={setShown} />
       <List />
     </>
   );

@@ -2,12 +2,12 @@ import { useState } from 'react';
 import { useSelector } from 'react-redux';
 import { Button } from '../../../components/Button';
 import { PagedList } from '../../../components/PagedList';
-import { PillStrip } from '../../../components/PillStrip';
 import { useFreshCatalogue } from '../../../hooks/useFreshCatalogue';
 import { useGo } from '../../../hooks/useGo';
 import { selectLiveSections, selectUpcomingSections } from '../../../store/sections';
 import { useStaffSectionsInfiniteQuery } from '../../../store/staffSectionsApi';
 import { countOf } from '../../../utils/text';
+import { PanelPills } from '../PanelPills';
 import { RecordCard } from '../RecordCard';
 import { kindTag, periodOf, PHASE_LABELS } from './labels';
 
@@ -51,7 +51,7 @@ export default function SectionList() {
   useFreshCatalogue();
   return (
     <>
-      <PillStrip
+      <PanelPills
         pills={Object.entries(PHASE_LABELS).map(([key, label]) => ({
           key,
           label,

@@ -2,12 +2,12 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { PagedList } from '../../../components/PagedList';
-import { PillStrip } from '../../../components/PillStrip';
 import { Text } from '../../../components/Text';
 import { useGo } from '../../../hooks/useGo';
 import { useStaffPincodesInfiniteQuery } from '../../../store/staffPincodesApi';
 import { layout } from '../../../styles/theme';
 import { countOf } from '../../../utils/text';
+import { PanelPills } from '../PanelPills';
 import { RecordCard } from '../RecordCard';
 import { useListSearch } from '../useListSearch';
 import { placeOf, serviceOf } from './describe';
@@ -36,7 +36,7 @@ export default function PincodeList() {
   );
   return (
     <>
-      <PillStrip pills={PILLS} selectedKey={shown} onSelect={setShown} search={search} />
+      <PanelPills pills={PILLS} selectedKey={shown} onSelect={setShown} search={search} />
       <PagedList
         query={query}
         keyOf={({ code }) => code}

@@ -7,11 +7,11 @@ import { Button } from '../../../components/Button';
 import { FormDialog } from '../../../components/form/FormDialog';
 import { FormField } from '../../../components/form/FormField';
 import { PagedList } from '../../../components/PagedList';
-import { PillStrip } from '../../../components/PillStrip';
 import { useGo } from '../../../hooks/useGo';
 import { useSchemaForm } from '../../../hooks/useSchemaForm';
 import { useRecordPayoutMutation, useRefundsInfiniteQuery } from '../../../store/staffOrdersApi';
 import { layout } from '../../../styles/theme';
+import { PanelPills } from '../PanelPills';
 import { RecordCard } from '../RecordCard';
 import { REFERENCE_INPUT } from '../referenceInput';
 
@@ -70,7 +70,7 @@ export default function RefundList() {
   const paidOut = shown === 'paid';
   return (
     <>
-      <PillStrip pills={PILLS} selectedKey={shown} onSelect={setShown} />
+      <PanelPills pills={PILLS} selectedKey={shown} onSelect={setShown} />
       <PagedList
         query={useRefundsInfiniteQuery({ paidOut })}
         empty={{
