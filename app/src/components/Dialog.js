@@ -90,8 +90,8 @@ const styles = StyleSheet.create({
     borderRadius: radius.lg,
     backgroundColor: colors.surface,
   },
-  header: { padding: space.sm, paddingLeft: space.lg },
-  body: { gap: space.md, padding: space.lg, paddingTop: 0 },
+  header: { padding: space.sm, paddingBottom: space.xs, paddingLeft: space.lg },
+  body: { gap: space.md, padding: space.lg, paddingTop: space.xs },
   actions: { padding: space.lg, paddingTop: space.sm },
   action: { flexGrow: 1 },
 });

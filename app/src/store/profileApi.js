@@ -6,7 +6,7 @@ export const { useSaveProfileMutation } = serverApi.injectEndpoints({
   endpoints: (build) => ({
     saveProfile: build.mutation({
       query: (body) => ({ url: '/profile', method: 'PUT', body }),
-      invalidatesTags: ['Profile', 'Address'],
+      invalidatesTags: ['Address'],
       async onQueryStarted(_body, { dispatch, queryFulfilled }) {
         const saved = await queryFulfilled.catch(() => null);
         if (!saved) return;

@@ -11,7 +11,7 @@ export const {
     buyer: build.query({ query: (userId) => `/staff/buyers/${userId}`, providesTags: ['Buyer'] }),
     setCredit: build.mutation({
       query: ({ userId, ...body }) => ({ url: `/staff/buyers/${userId}`, method: 'PATCH', body }),
-      invalidatesTags: ['Buyer', 'Credit'],
+      invalidatesTags: ['Buyer'],
     }),
     recordRepayment: build.mutation({
       query: ({ userId, ...body }) => ({
@@ -19,7 +19,7 @@ export const {
         method: 'POST',
         body,
       }),
-      invalidatesTags: ['Buyer', 'Credit', 'Order'],
+      invalidatesTags: ['Buyer', 'Order'],
     }),
   }),
 });

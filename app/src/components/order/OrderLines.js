@@ -34,8 +34,7 @@ function Goods({ lines, remarks = [] }) {
 
 /**
  * The lines of an order or a priced cart, by product, a part at a time unless `showAll`.
- * `remarks`, each
- * `{ productId, code, message, tone? }`, show on their products, which are put first.
+ * `remarks`, each `{ productId, code, message, tone? }`, show on their products, which are put first.
  */
 export function OrderLines({ lines, remarks = [], showAll }) {
   const [limit, setLimit] = useState(showAll ? Infinity : FIRST_SHOWN);

@@ -15,7 +15,7 @@ export const StatusChip = ({ status }) => (
 );
 
 /** Where an order's money stands, as `{ label, tone }`. */
-export function paymentStanding(order) {
+function paymentStanding(order) {
   if (order.paymentStatus === 'refunded') return { label: 'Refunded', tone: 'neutral' };
   if (order.status === 'cancelled') return { label: 'Nothing paid', tone: 'neutral' };
   if (order.paymentStatus === 'paid') return { label: 'Paid', tone: 'success' };

@@ -7,7 +7,7 @@ import { pickFile } from '../../../services/pickFile';
 import { layout } from '../../../styles/theme';
 
 /** A control whose value is a file from `pickFile`, or null. */
-export function FileField({ label, hint, type, maxMegabytes, value, onChange, error, disabled }) {
+export function FileField({ label, hint, type, maxMegabytes, value, onChange, disabled }) {
   const [refusal, setRefusal] = useState(null);
   const choose = async () => {
     const picked = await pickFile({ type, maxMegabytes });
@@ -15,7 +15,7 @@ export function FileField({ label, hint, type, maxMegabytes, value, onChange, er
     if (picked.data) onChange(picked.data);
   };
   return (
-    <Labelled label={label} error={refusal ?? error} hint={hint}>
+    <Labelled label={label} error={refusal} hint={hint}>
       <View style={layout.spread}>
         {value && (
           <Text numberOfLines={2} style={layout.fill}>

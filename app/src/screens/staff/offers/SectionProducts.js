@@ -10,7 +10,7 @@ import { Tags } from '../RecordCard';
 import { nameOf, warningCounts, warningTags } from './labels';
 import { ShownInParts } from './ShownInParts';
 
-export const packsClaimed = (section, id) => section.results.packsTaken[id] ?? 0;
+const packsClaimed = (section, id) => section.results.packsTaken[id] ?? 0;
 
 /** Infinity where no packs are set aside. */
 export const packsLeft = (section, id) =>

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { formatRupees } from '#rules/money.js';
-import { cancelProblem, isOpen, quantitiesOf } from '#rules/orders.js';
+import { cancelProblem, isOpen, nextStatus, quantitiesOf } from '#rules/orders.js';
 import { Button } from '../../../components/Button';
 import { BillSummary } from '../../../components/cart/BillSummary';
 import { Notice } from '../../../components/Notice';
@@ -65,7 +65,7 @@ function OrderPage({ order, refetch }) {
           />
         </Section>
         <OrderPayment order={order} open={open} />
-        <Section title={isOpen(order) ? `To pack: ${products}` : products}>
+        <Section title={nextStatus(order) === 'packed' ? `To pack: ${products}` : products}>
           <OrderLines lines={order.lines} remarks={order.rateChange?.changedLines} showAll />
         </Section>
         <OrderParties
