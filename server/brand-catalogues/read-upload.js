@@ -10,6 +10,10 @@ const MAX_TEXT_LENGTH = 10_000_000;
 const HEAD_BYTES = 1024;
 const TAIL_BYTES = 64 * 1024;
 
+// With this, pdf.js unpacks a whole stream into small pieces, which the allocator never hands back
+// to the system. Without it, pdf.js uses one buffer that goes when the thread does.
+delete globalThis.DecompressionStream;
+
 const unreadable = (message) => refusal('invalid_input', message);
 const damaged = () => unreadable('This PDF is damaged or incomplete. Download or export it again.');
 

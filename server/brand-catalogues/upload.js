@@ -2,11 +2,11 @@ import { saveLargeFile } from '../files/files.js';
 import { readUpload } from '../files/uploads.js';
 import { addCatalogues, savePageTexts } from './records.js';
 
-const READING = new URL('read-upload.js', import.meta.url);
+const READER = { module: new URL('read-upload.js', import.meta.url), megabytes: 400 };
 
 /** Reads the request's PDF, then stores it with its text, all or nothing. Gives the catalogue's id. */
 export async function uploadCatalogue(shop, brandId, request) {
-  const texts = await readUpload(READING, request);
+  const texts = await readUpload(READER, request);
   return saveLargeFile(shop.store, request.body, async (tx, fileId) => {
     const catalogue = {
       ...request.query,

@@ -1,10 +1,8 @@
 // Files that staff send as a request's body, read where they can stall nobody.
 import { refusal } from '../refusal.js';
-import { runInWorker } from '../workers.js';
+import { OverLimit, runWithinLimits } from '../workers.js';
 
-const MAX_READING_MS = 60_000;
-const MAX_READING_BYTES = 1024 ** 3;
-const CHECK_EVERY_MS = 100;
+const MAX_READING_SECONDS = 60;
 
 /** Takes any body as bytes within `app`: phones and browsers label files in many ways. */
 export function acceptFiles(app) {
@@ -14,39 +12,22 @@ export function acceptFiles(app) {
   );
 }
 
-/** A small file can unpack to gigabytes, which a worker's heap limit does not count. */
-async function readWithinLimits(reader, input) {
-  const stop = new AbortController();
-  const deadline = performance.now() + MAX_READING_MS;
-  const ceiling = process.memoryUsage.rss() + MAX_READING_BYTES;
-  const watch = setInterval(() => {
-    if (performance.now() > deadline || process.memoryUsage.rss() > ceiling) stop.abort();
-  }, CHECK_EVERY_MS);
-  try {
-    return await runInWorker(reader, input, { signal: stop.signal });
-  } catch (error) {
-    if (!stop.signal.aborted && error.code !== 'ERR_WORKER_OUT_OF_MEMORY') throw error;
-    throw refusal(
-      'too_large',
-      'This file takes too long or too much memory to read. Send it in parts.',
-    );
-  } finally {
-    clearInterval(watch);
-  }
-}
-
-let turn = Promise.resolve();
-
 /**
- * What the worker module `reader` makes of `{ bytes, ...options }`. Files are read one at a time,
- * which leaves a worker free for invoices.
+ * What the job `reader.module` makes of `{ bytes, ...options }`. A small file can unpack to
+ * gigabytes, so reading may take no more than `reader.megabytes`.
  */
-export async function readUpload(reader, { body, headers }, options) {
+export async function readUpload({ module, megabytes }, { body, headers }, options) {
   if (/^multipart\//i.test(headers['content-type'])) {
     throw refusal('invalid_input', 'Send the file itself as the body, not as a form.');
   }
   const input = { bytes: body ?? Buffer.alloc(0), ...options };
-  const result = turn.then(() => readWithinLimits(reader, input));
-  turn = Promise.allSettled([result]).then(() => {});
-  return result;
+  try {
+    return await runWithinLimits(module, input, { seconds: MAX_READING_SECONDS, megabytes });
+  } catch (error) {
+    if (!(error instanceof OverLimit)) throw error;
+    throw refusal(
+      'too_large',
+      'This file takes too long or too much memory to read. Send it in parts.',
+    );
+  }
 }

@@ -1,4 +1,6 @@
-const inOrder = new Intl.Collator('en', { numeric: true }).compare;
+// Made when first needed, since it would slow the start.
+let collator;
+const inOrder = (a, b) => (collator ??= new Intl.Collator('en', { numeric: true })).compare(a, b);
 
 /** Products as `[{ name, products }]`: categories in the shop's order, and products by SKU. */
 export function byCategory(categories, products) {

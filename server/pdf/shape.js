@@ -10,7 +10,7 @@ const NO_LIGATURES = [harfbuzz.Feature.fromString('-liga')];
 
 const segmenter = new Intl.Segmenter('en', { granularity: 'grapheme' });
 const buffer = new harfbuzz.Buffer();
-const shapedWords = new LRUCache({ max: 20_000 });
+const shapedWords = new LRUCache({ max: 5000 });
 
 export const graphemesOf = (text) => Array.from(segmenter.segment(text), (part) => part.segment);
 
@@ -47,9 +47,10 @@ function clustersOf({ font, drawn }, rightToLeft) {
   const positions = buffer.getGlyphPositions();
   const clusters = [];
   buffer.getGlyphInfos().forEach(({ codepoint: id, cluster: start }, index) => {
-    if (clusters.at(-1)?.start !== start) clusters.push({ start, glyphs: [] });
     const { xAdvance, xOffset, yOffset } = positions[index];
-    clusters.at(-1).glyphs.push({ id, xAdvance, xOffset, yOffset });
+    const glyph = { id, xAdvance, xOffset, yOffset };
+    if (clusters.at(-1)?.start === start) clusters.at(-1).glyphs.push(glyph);
+    else clusters.push({ start, glyphs: [glyph] });
   });
   return clusters.map(({ start, glyphs }, index) => ({
     glyphs,

@@ -72,10 +72,14 @@ function drawRow(doc, { blocks, height, bold, heading }) {
 export function drawTable(doc, { title, columns, rows }) {
   const headRow = { cells: columns.map((column) => column.head), bold: true };
   const fit = fitColumns(columns, [headRow, ...rows]);
-  const [heads, ...body] = [headRow, ...rows].map((row) => layOutRow(row, columns, fit));
+  const heads = layOutRow(headRow, columns, fit);
+  // Laid out as they are reached: a long table laid out whole takes many megabytes.
+  const undrawn = new Map();
+  const laidOut = (at) =>
+    undrawn.get(at) ?? undrawn.set(at, layOutRow(rows[at], columns, fit)).get(at);
   const heightKeptWith = (at) =>
-    body[at]
-      ? body[at].height + (body[at].heading || body[at + 1]?.bold ? heightKeptWith(at + 1) : 0)
+    rows[at]
+      ? laidOut(at).height + (rows[at].heading || rows[at + 1]?.bold ? heightKeptWith(at + 1) : 0)
       : 0;
   const drawHeads = (text) => {
     drawBlock(doc, layOut({ text, size: 10.5, bold: true }), PAGE.left, doc.y + 2);
@@ -86,8 +90,9 @@ export function drawTable(doc, { title, columns, rows }) {
 
   makeRoom(doc, TITLE_HEIGHT + heads.height + heightKeptWith(0));
   drawHeads(title);
-  body.forEach((row, at) => {
+  for (const at of rows.keys()) {
     if (makeRoom(doc, heightKeptWith(at))) drawHeads(`${title} (continued)`);
-    drawRow(doc, row);
-  });
+    drawRow(doc, laidOut(at));
+    undrawn.delete(at);
+  }
 }

@@ -10,7 +10,7 @@ import { pincodeSchema } from './routes.js';
 
 // Room for a directory with a row for every post office.
 const MAX_FILE_BYTES = 30 * 1024 * 1024;
-const READER = new URL('import-read.js', import.meta.url);
+const READER = { module: new URL('import-read.js', import.meta.url), megabytes: 1000 };
 
 const pincodeImportQuery = importQuery.extend({
   deliveryDays: z.coerce

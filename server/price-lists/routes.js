@@ -13,7 +13,7 @@ import { runInWorker } from '../workers.js';
 import { planPriceList, PREVIEW_FIELDS } from './plan.js';
 
 const MAX_FILE_BYTES = 10 * 1024 * 1024;
-const READER = new URL('read-price-list.js', import.meta.url);
+const READER = { module: new URL('read-price-list.js', import.meta.url), megabytes: 400 };
 const WRITERS = {
   pdf: new URL('price-list-pdf.js', import.meta.url),
   csv: new URL('price-list-csv.js', import.meta.url),

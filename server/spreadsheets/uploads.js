@@ -46,7 +46,7 @@ export const importResultSchema = (fields) =>
   });
 
 /**
- * Imports the request's file, all or nothing. The worker module `reader` reads it, and
+ * Imports the request's file, all or nothing. `reader` reads it, as in `readUpload`, and
  * `plan(db, list)` gives `{ result, records }` for `save(tx, records)`. The plan is made inside
  * the write, so it cannot undo what was sold or edited since the preview.
  */
