@@ -1,6 +1,11 @@
 #!/usr/bin/env node
+import { createRequire } from 'node:module';
 import { parseArgs } from 'node:util';
-import { StartError } from '../server/settings.js';
+
+// Loads several hundred modules sooner than `import` does. None may use top-level await.
+const require = createRequire(import.meta.url);
+require('../server/heap.js').keepHeapSmall();
+const { StartError } = require('../server/settings.js');
 
 const USAGE = `Usage:
   stationery demo              Run the sample shop
@@ -13,25 +18,26 @@ const USAGE = `Usage:
 
 Settings come from the environment: see docs/operating.md.`;
 
-const serving = () => import('../server/commands/serve.js');
-const backups = () => import('../server/commands/backup.js');
-const secret = () => import('../server/commands/callback-secret.js');
+const serving = () => require('../server/commands/serve.js');
+const sample = () => require('../server/sample/index.js');
+const backups = () => require('../server/commands/backup.js');
+const secret = () => require('../server/commands/callback-secret.js');
 const numbers = { type: 'string', multiple: true, default: [] };
 
 const COMMANDS = {
-  demo: { run: async () => (await serving()).serve({ demo: true }) },
-  serve: { run: async () => (await serving()).serve({ demo: false }) },
-  backup: { takesFile: true, run: async (file) => (await backups()).backup(file) },
+  demo: { run: () => serving().serve(sample().seedSample) },
+  serve: { run: () => serving().serve() },
+  backup: { takesFile: true, run: (file) => backups().backup(file) },
   restore: {
     takesFile: true,
     options: { 'last-invoice': numbers, 'last-order': numbers },
-    run: async (file, values) =>
-      (await backups()).restore(file, {
+    run: (file, values) =>
+      backups().restore(file, {
         invoices: values['last-invoice'],
         orders: values['last-order'],
       }),
   },
-  'callback-secret': { run: async () => (await secret()).printCallbackSecret() },
+  'callback-secret': { run: () => secret().printCallbackSecret() },
 };
 
 async function main([name, ...args]) {

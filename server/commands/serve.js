@@ -16,8 +16,9 @@ async function listen(app, { port, host }) {
   }
 }
 
-/** Runs the sample shop or a real one until the process is told to stop. */
-export async function serve({ demo }) {
+/** Runs a real shop, or with `seedSample` the sample shop, until the process is told to stop. */
+export async function serve(seedSample) {
+  const demo = Boolean(seedSample);
   const settings = readSettings(process.env, { demo });
   const shop = await openShop(settings);
   shop.log.info({ kind: shop.facts.kind, database: placeOf(settings.storage) }, 'shop opened');
@@ -28,7 +29,7 @@ export async function serve({ demo }) {
 
   let app, address;
   try {
-    if (demo) await (await import('../sample/index.js')).seedSample(shop);
+    await seedSample?.(shop);
     app = await buildApp(shop);
     address = await listen(app, settings);
   } catch (error) {
