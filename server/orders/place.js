@@ -3,7 +3,7 @@ import { deliveryProblem } from '#rules/delivery.js';
 import { formatRupees } from '#rules/money.js';
 import { offersFor } from '#rules/offers.js';
 import { orderNumber, orderPeriod, quantitiesOf } from '#rules/orders.js';
-import { creditProblem, firstDeadline } from '#rules/payments.js';
+import { creditProblem, firstDeadline, holdsSetAsidePacks } from '#rules/payments.js';
 import { quantityViolation } from '#rules/quantities.js';
 import { iso } from '#rules/time.js';
 import { readAddress } from '../accounts/addresses.js';
@@ -104,13 +104,6 @@ async function nextNumber(tx, now) {
   const { [counter]: next } = await count(tx, { [counter]: 1, [statusCounter('placed')]: 1 });
   return { number: orderNumber(period, next), serial: serialOf(period, next) };
 }
-
-const holdsSetAsidePacks = (lines, sections) =>
-  lines.some(
-    (line) =>
-      sections.find(({ id }) => id === line.offerSectionId)?.allocationPacks[line.productId] !==
-      undefined,
-  );
 
 async function place(shop, tx, userId, request) {
   const { idempotencyKey, paymentMethod } = request;
