@@ -109,6 +109,23 @@ test('an order whose answer is lost is placed once', async () => {
   expect((await buyer.get('/orders')).total).toBe(1);
 });
 
+test('an order whose app closed before the answer is shown at the next launch', async () => {
+  const buyer = await shop.addBuyer();
+  await buyer.fill([[await shop.addProduct(), 20]]);
+  await openApp({ as: buyer, link: 'checkout' });
+  network.holdAnswer('POST /orders');
+  await tap('Place order');
+  await eventually(async () => expect((await buyer.get('/orders')).total).toBe(1));
+
+  await openApp();
+  await see('Your order went through');
+  await tap('View order');
+  await see('Order placed');
+  const { items } = await buyer.get('/orders');
+  expect(items).toHaveLength(1);
+  await see(items[0].number);
+});
+
 test("the local PushService's emit notifies, and brings the open order up to date", async () => {
   const { buyer, order } = await buyerWithOrder('packed');
   const push = createLocalPushService();

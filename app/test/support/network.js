@@ -2,6 +2,7 @@
 const { SharedObject } = globalThis.expo;
 
 const dropped = () => Promise.reject(new Error('The network connection was lost.'));
+const unanswered = (signal) => new Promise((resolve) => (signal.onabort = resolve)).then(dropped);
 const running = new Set();
 let faults = [];
 
@@ -22,12 +23,10 @@ export const network = {
   /** The shop acts on the call, and its answer is lost. */
   dropAnswer: (call, times = 1) => addFault(call, (send) => send().then(dropped), times),
   /** No answer comes for as long as the app waits. */
-  delay: (call, times = 1) =>
-    addFault(
-      call,
-      (_send, signal) => new Promise((resolve) => (signal.onabort = resolve)).then(dropped),
-      times,
-    ),
+  delay: (call, times = 1) => addFault(call, (_send, signal) => unanswered(signal), times),
+  /** The same, but the shop acts on the call. */
+  holdAnswer: (call) =>
+    addFault(call, (send, signal) => Promise.all([send(), unanswered(signal)]), 1),
   refuse: (call, status, error, times = 1) =>
     addFault(call, () => ({ status, headers: [], text: JSON.stringify({ error }) }), times),
   /** Ends the calls under way, as losing the signal or closing the app does. */
