@@ -7,6 +7,7 @@ import { STANDARD_CATEGORIES } from './catalogue/standard-categories.js';
 import { openDatabase } from './db/connect.js';
 import { establishFacts } from './db/facts.js';
 import { createStore } from './db/store.js';
+import { dropAbandonedFiles } from './files/large-files.js';
 import { createLog } from './log.js';
 import { cancelOverdueOrders } from './orders/cancel.js';
 import { saveStandardPincodes } from './pincodes/pincodes.js';
@@ -71,6 +72,7 @@ export async function openShop(settings, { now = Date.now, googleKeys } = {}) {
     };
     shop.every(FOLLOW_OTHER_PROCESSES_MS, store.catchUp);
     shop.every(CHECK_DEADLINES_MS, () => cancelOverdueOrders(shop));
+    shop.every(10 * MINUTE, () => dropAbandonedFiles(shop));
     shop.every(60 * MINUTE, () => dropExpiredSessions(shop));
     return shop;
   } catch (error) {

@@ -6,7 +6,8 @@ import {
   id,
   MAX_CATALOGUE_BYTES,
 } from '#rules/inputs.js';
-import { sendFile, streamFile } from '../files/files.js';
+import { streamFile } from '../files/files.js';
+import { sendFile } from '../files/send-file.js';
 import { acceptFiles } from '../files/uploads.js';
 import { idParams as params, listOf, route, wholeList } from '../http/schemas.js';
 import { found } from '../refusal.js';
@@ -96,9 +97,8 @@ export async function brandCatalogueRoutes(app, { shop }) {
         bodyLimit: MAX_CATALOGUE_BYTES,
         gives,
       }),
-      async (request) => {
-        return show(request, await uploadCatalogue(shop, await brandIdOf(request), request));
-      },
+      async (request) =>
+        show(request, await uploadCatalogue(shop, await brandIdOf(request), request)),
     );
   });
 }

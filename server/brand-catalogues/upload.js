@@ -1,4 +1,4 @@
-import { saveLargeFile } from '../files/files.js';
+import { saveLargeFile } from '../files/large-files.js';
 import { readUpload } from '../files/uploads.js';
 import { addCatalogues, savePageTexts } from './records.js';
 

@@ -1,6 +1,6 @@
 import { Readable } from 'node:stream';
 import { z } from 'zod';
-import { sendFile } from '../files/files.js';
+import { sendFile } from '../files/send-file.js';
 import { paise, route } from '../http/schemas.js';
 import { signedLink } from '../http/signed-links.js';
 import { hsnSummaryCsv, invoicesCsv, monthTotals } from './report.js';

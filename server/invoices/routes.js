@@ -1,5 +1,6 @@
 import { z } from 'zod';
-import { sendFile, streamFile } from '../files/files.js';
+import { streamFile } from '../files/files.js';
+import { sendFile } from '../files/send-file.js';
 import { idParams as params, moment, route } from '../http/schemas.js';
 import { readOrder } from '../orders/records.js';
 import { invoiceFileId, invoiceLink, readInvoice } from './invoices.js';

@@ -4,7 +4,7 @@ import { allCategories } from '../catalogue/listing.js';
 import { readProducts, saveProducts } from '../catalogue/records.js';
 import { productSchema } from '../catalogue/schemas.js';
 import { newId } from '../db/rows.js';
-import { sendFile } from '../files/files.js';
+import { sendFile } from '../files/send-file.js';
 import { acceptFiles } from '../files/uploads.js';
 import { idParams as params, queryFlag, queryId, route } from '../http/schemas.js';
 import { found, invalidField } from '../refusal.js';

@@ -1,0 +1,11 @@
+const TYPES = { pdf: 'application/pdf', csv: 'text/csv; charset=utf-8' };
+
+/** Sends a PDF to be viewed or a CSV to be saved. Only plain letters and digits of `name` reach the header. */
+export const sendFile = (reply, { name, extension }, body) =>
+  reply
+    .type(TYPES[extension])
+    .header(
+      'content-disposition',
+      `${extension === 'pdf' ? 'inline' : 'attachment'}; filename="${name.replace(/[^A-Za-z0-9]+/g, '-')}.${extension}"`,
+    )
+    .send(body);
