@@ -1,14 +1,17 @@
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { PillStrip } from '../../components/PillStrip';
-import { layout } from '../../styles/theme';
+import { useLayout } from '../../hooks/useLayout';
+import { layout, size } from '../../styles/theme';
 
-/** A PillStrip that stays over the column of its list in a wide window. */
-export const PanelPills = (props) => (
-  <View style={layout.bar}>
-    <View style={[layout.column, styles.overHairline]}>
-      <PillStrip {...props} />
+/** A PillStrip that starts over the column of its list. Pills may run past it, since a mouse cannot swipe. */
+export function PanelPills(props) {
+  const margin = Math.max(0, (useLayout().width - size.column) / 2);
+  return (
+    <View style={layout.bar}>
+      {/* The strip's own hairline lies on the bar's. */}
+      <View style={{ marginLeft: margin, marginRight: props.right ? margin : 0, marginBottom: -1 }}>
+        <PillStrip {...props} />
+      </View>
     </View>
-  </View>
-);
-
-const styles = StyleSheet.create({ overHairline: { marginBottom: -1 } });
+  );
+}
