@@ -4,7 +4,7 @@ import { test } from 'node:test';
 import axe from 'axe-core';
 import { DAY, iso, MINUTE } from '#rules/time.js';
 import { pdfOf } from '../server/test/support/pdf.js';
-import { startBrowserShop } from './support/harness.js';
+import { startBrowserShop, WIDE } from './support/harness.js';
 import { staffWork } from './support/staff-work.js';
 
 const { shop, openApp } = await startBrowserShop({
@@ -107,8 +107,8 @@ async function findingsOn(page) {
     .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html} ${node.failureSummary}`));
 }
 
-async function scanAll(as, screens) {
-  const app = await openApp({ as });
+async function scanAll(as, screens, viewport) {
+  const app = await openApp({ as, viewport });
   const findings = [];
   for (const [link, words] of Object.entries(screens)) {
     await app.goto(link.replace(/:(\w+)/g, (_, name) => PARAMS[name]));
@@ -138,6 +138,11 @@ test('Sign-in has no serious finding', () => scanAll(undefined, { '': 'A retaile
 
 test("a buyer's and staff's screens have no serious finding", () =>
   Promise.all([scanAll(buyer, BUYER_SCREENS), scanAll(shop.staff, STAFF_SCREENS)]));
+
+test('a wide window, with the cart beside the products, has no serious finding', () => {
+  const links = ['', 'brands', 'brands/:brandId', 'products/:productId', 'one-rupee'];
+  return scanAll(buyer, Object.fromEntries(links.map((link) => [link, BUYER_SCREENS[link]])), WIDE);
+});
 
 test('the payment page has no serious finding', async () => {
   const app = await openApp({ as: buyer, link: `orders/${order.id}` });
