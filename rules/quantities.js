@@ -4,11 +4,24 @@ import { minimumQty, sellableQty, sortedSlabs, wholePacks } from './products.js'
 
 export const MAX_QTY = 10_00_000;
 
-const plural = (count, noun) => `${formatCount(count)} ${noun}${count === 1 ? '' : 's'}`;
+const plural = (count, one, many = `${one}s`) =>
+  `${formatCount(count)} ${count === 1 ? one : many}`;
 
-/** "30 pcs" */
+/** The usual codes for units, in the singular and, where an "s" will not do, the plural. */
+const UNIT_WORDS = new Map([
+  ['PCS', ['pc']],
+  ['BOX', ['box', 'boxes']],
+  ['BTL', ['bottle']],
+  ['DOZ', ['dozen', 'dozen']],
+  ['PRS', ['pair']],
+  ['REAM', ['ream']],
+  ['ROL', ['roll']],
+  ['SET', ['set']],
+]);
+
+/** "30 pcs", "18 boxes". Any other unit is shown as staff typed it. */
 export const formatUnits = ({ unit }, qty) =>
-  unit === 'PCS' ? plural(qty, 'pc') : `${formatCount(qty)} ${unit.toLowerCase()}`;
+  plural(qty, ...(UNIT_WORDS.get(unit) ?? [unit.toLowerCase(), unit.toLowerCase()]));
 
 export const formatPacks = (packs) => plural(packs, 'pack');
 

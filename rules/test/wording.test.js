@@ -4,6 +4,7 @@ import { amountInWords } from '../amount-in-words.js';
 import { invoiceNumber, invoiceTitle } from '../invoices.js';
 import { formatRupees, parseRupees } from '../money.js';
 import { orderNumber, orderPeriod } from '../orders.js';
+import { formatUnits } from '../quantities.js';
 import { stateNamed, stateTaxName } from '../states.js';
 import { financialYear, formatDateTime } from '../time.js';
 
@@ -23,6 +24,18 @@ test('amounts are read as people write them, and never guessed', () => {
   for (const unclear of ['12,50', '1.234', '-5', '', 'Rs.', '1e3'])
     assert.equal(parseRupees(unclear), null, unclear);
 });
+
+test('units are written as words', () =>
+  assert.deepEqual(
+    [
+      ['PCS', 1],
+      ['PCS', 1200],
+      ['BOX', 18],
+      ['ROL', 180],
+      ['KGS', 5],
+    ].map(([unit, qty]) => formatUnits({ unit }, qty)),
+    ['1 pc', '1,200 pcs', '18 boxes', '180 rolls', '5 kgs'],
+  ));
 
 test('totals are written in Indian words', () => {
   assert.equal(amountInWords(1180000), 'Rupees Eleven Thousand Eight Hundred Only');
