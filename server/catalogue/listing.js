@@ -65,7 +65,9 @@ export async function listProducts(shop, query) {
   return { ...pageOfArray(items, query), counts };
 }
 
-/** For staff: archived products too, matched by every word in the name, SKU or brand. */
+const byName = (a, b) => a.name.localeCompare(b.name, 'en');
+
+/** For staff: from A to Z, archived products too, matched by every word in the name, SKU or brand. */
 export function listProductsForStaff({ catalogue }, query) {
   const words = skuKey(query.q ?? '').split(/\s+/);
   const matches = (product) => {
@@ -73,14 +75,16 @@ export function listProductsForStaff({ catalogue }, query) {
       `${product.sku} ${product.name} ${catalogue.brands.get(product.brandId).name}`.toUpperCase();
     return words.every((word) => text.includes(word));
   };
-  const products = (query.brandId ? catalogue.ofBrand(query.brandId) : catalogue.all()).filter(
-    (product) =>
-      (query.active ?? product.active) === product.active && (!query.q || matches(product)),
-  );
+  const products = catalogue
+    .view('by name', () => catalogue.all().toSorted(byName))
+    .filter(
+      (product) =>
+        (!query.brandId || product.brandId === query.brandId) &&
+        (query.active ?? product.active) === product.active &&
+        (!query.q || matches(product)),
+    );
   return pageOfArray(products, query);
 }
-
-const byName = (a, b) => a.name.localeCompare(b.name, 'en');
 
 export const brandWithCount = (catalogue, brand) => ({
   ...brand,

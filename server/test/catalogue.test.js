@@ -38,10 +38,9 @@ test('a list filters, sorts, pages and counts', async () => {
   assert.equal((await buyer.get(`/brands/${brandId}`)).productCount, 3);
 
   await staff.patch(`/staff/brands/${brandId}`, { active: false });
-  assert.deepEqual(
-    [(await list('')).total, (await staff.get(`/staff/products?brandId=${brandId}`)).total],
-    [0, 4],
-  );
+  assert.equal((await list('')).total, 0);
+  const forStaff = await staff.get(`/staff/products?brandId=${brandId}`);
+  assert.equal(forStaff.items.map(({ name }) => name).join(), 'archived,cheap,dear,middle');
 });
 
 test('a list that was just read shows the next sale, sell-out and edit', async () => {
