@@ -1,5 +1,5 @@
 import { ActivityIndicator, StyleSheet } from 'react-native';
-import { colors, radius, size, space, toneColor, tones } from '../styles/theme';
+import { colors, radius, sheetOf, size, space, toneColor, tones } from '../styles/theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -24,12 +24,12 @@ export function Button({
   style,
   ...props
 }) {
-  const { tone, backgroundColor } = KINDS[kind];
+  const { tone } = KINDS[kind];
   return (
     <Touchable
       disabled={disabled || busy}
       aria-busy={busy}
-      style={[styles.button, compact && styles.compact, { backgroundColor }, style]}
+      style={[styles.button, compact && styles.compact, grounds[kind], style]}
       {...props}
     >
       {busy ? (
@@ -54,6 +54,10 @@ export function IconButton({ icon, tone = 'neutral', filled, style, ...props }) 
     </Touchable>
   );
 }
+
+const grounds = sheetOf(Object.keys(KINDS), (kind) => ({
+  backgroundColor: KINDS[kind].backgroundColor,
+}));
 
 const styles = StyleSheet.create({
   button: {

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { radius, space, toneColor, tones } from '../styles/theme';
+import { radius, sheetOf, space, tones } from '../styles/theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
@@ -7,9 +7,7 @@ import { Text } from './Text';
 export function Tag({ label, tone = 'neutral', icon, solid, style }) {
   const textTone = solid ? 'inverse' : tone;
   return (
-    <View
-      style={[styles.tag, { backgroundColor: solid ? toneColor(tone) : tones[tone].tint }, style]}
-    >
+    <View style={[styles.tag, (solid ? solids : tints)[tone], style]}>
       {icon && <Icon name={icon} size={12} tone={textTone} />}
       <Text variant="caption" tone={textTone} numberOfLines={1} style={styles.label}>
         {label}
@@ -17,6 +15,9 @@ export function Tag({ label, tone = 'neutral', icon, solid, style }) {
     </View>
   );
 }
+
+const tints = sheetOf(Object.keys(tones), (tone) => ({ backgroundColor: tones[tone].tint }));
+const solids = sheetOf(Object.keys(tones), (tone) => ({ backgroundColor: tones[tone].text }));
 
 const styles = StyleSheet.create({
   tag: {

@@ -1,5 +1,5 @@
 import { Text as NativeText, StyleSheet } from 'react-native';
-import { toneColor, type } from '../styles/theme';
+import { sheetOf, TEXT_TONES, toneColor, type } from '../styles/theme';
 
 /** `variant` is a key of the theme's `type`, and `tone` is what `toneColor` takes. */
 export function Text({ variant = 'body', tone, bold, center, struck, style, ...props }) {
@@ -9,7 +9,7 @@ export function Text({ variant = 'body', tone, bold, center, struck, style, ...p
       style={[
         styles.base,
         styles[variant],
-        { color: toneColor(tone) },
+        inks[tone] ?? styles.ink,
         bold && styles.bold,
         center && styles.center,
         struck && styles.struck,
@@ -24,8 +24,11 @@ export const Heading = ({ level = 2, ...props }) => (
   <Text variant="heading" role="heading" aria-level={level} {...props} />
 );
 
+const inks = sheetOf(TEXT_TONES, (tone) => ({ color: toneColor(tone) }));
+
 const styles = StyleSheet.create({
   ...type,
+  ink: { color: toneColor() },
   base: { fontVariant: ['tabular-nums'] },
   bold: { fontWeight: '700' },
   center: { textAlign: 'center' },

@@ -25,5 +25,7 @@ export const tones = {
 
 const PLAIN_TEXT = { muted: colors.muted, inverse: colors.surface, inverseMuted: colors.barMuted };
 
+export const TEXT_TONES = [...Object.keys(tones), ...Object.keys(PLAIN_TEXT)];
+
 /** The colour of text or an icon: a key of `tones`, 'muted', 'inverse' or 'inverseMuted'. */
 export const toneColor = (tone) => tones[tone]?.text ?? PLAIN_TEXT[tone] ?? colors.ink;

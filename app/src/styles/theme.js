@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { colors } from './colors';
 
-export { colors, toneColor, tones } from './colors';
+export { colors, TEXT_TONES, toneColor, tones } from './colors';
 
 export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 };
 export const radius = { sm: 8, md: 12, lg: 16, round: 999 };
@@ -28,6 +28,10 @@ export const shadow = {
   card: { boxShadow: '0 1px 3px rgba(17, 24, 39, 0.06)' },
   floating: { boxShadow: '0 4px 12px rgba(17, 24, 39, 0.22)' },
 };
+
+/** A sheet with `styleOf(name)` for each name. The web parses a style made in a render each time it is drawn. */
+export const sheetOf = (names, styleOf) =>
+  StyleSheet.create(Object.fromEntries(names.map((name) => [name, styleOf(name)])));
 
 /** Styles that nearly every screen needs. */
 export const layout = StyleSheet.create({
