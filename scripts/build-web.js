@@ -19,6 +19,7 @@ function filesIn(folder, { recursive }) {
 function hashSources() {
   const files = [
     join(ROOT, 'package-lock.json'),
+    import.meta.filename,
     ...['app', 'rules'].flatMap((name) => filesIn(join(ROOT, name), { recursive: false })),
     ...['src', 'assets', 'public'].flatMap((name) =>
       filesIn(join(ROOT, 'app', name), { recursive: true }),
@@ -27,6 +28,14 @@ function hashSources() {
   const hash = createHash('sha256');
   for (const file of files) hash.update(file.slice(ROOT.length)).update(fs.readFileSync(file));
   return hash.digest('hex');
+}
+
+/** Home needs none of the code that lazy screens share. `loadSharedCode` in the app fetches it for them. */
+function deferSharedCode(page) {
+  const html = fs.readFileSync(page, 'utf8');
+  const [script, address] = /<script src="([^"]+\/__common-[^"]+)" defer><\/script>/.exec(html);
+  const meta = `<meta name="shared-code" content="${address}" />`;
+  fs.writeFileSync(page, html.replace(script, '').replace('</head>', `${meta}</head>`));
 }
 
 function precompress(folder) {
@@ -55,6 +64,7 @@ if (built !== sources) {
   const scratch = join(ROOT, 'app', '.expo', `web-${process.pid}`);
   process.on('exit', () => fs.rmSync(scratch, { recursive: true, force: true }));
   expoExport(['--platform', 'web', '--output-dir', scratch]);
+  deferSharedCode(join(scratch, 'index.html'));
   precompress(scratch);
   fs.writeFileSync(join(scratch, STAMP), sources);
   fs.rmSync(outDir, { recursive: true, force: true });

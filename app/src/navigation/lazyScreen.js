@@ -2,6 +2,7 @@ import { useEffect, useState } from 'react';
 import { Screen } from '../components/Screen';
 import { ErrorState, Skeleton } from '../components/States';
 import { useOnline } from '../hooks/useOnline';
+import { loadSharedCode } from './sharedCode';
 
 const NOT_LOADED = {
   code: 'offline',
@@ -12,9 +13,9 @@ const NOT_LOADED = {
  * A component whose code is fetched when it is first shown. `load` imports a module with a default
  * export. Unlike React.lazy, a failed fetch can be tried again. `Frame` wraps the waiting states.
  */
-export function lazyScreen(load, Frame = UntitledScreen) {
+export function lazyComponent(load, Frame) {
   let loaded = null;
-  return function LazyScreen(props) {
+  return function LazyComponent(props) {
     const online = useOnline();
     const [{ Component, failed, tries }, setState] = useState({ Component: loaded, tries: 0 });
     useEffect(() => {
@@ -41,3 +42,7 @@ export function lazyScreen(load, Frame = UntitledScreen) {
 }
 
 const UntitledScreen = ({ children }) => <Screen title="Loading…">{children}</Screen>;
+
+/** A screen as a `lazyComponent`. */
+export const lazyScreen = (load) =>
+  lazyComponent(() => loadSharedCode().then(load), UntitledScreen);

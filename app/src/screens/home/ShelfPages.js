@@ -2,12 +2,12 @@ import { useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../components/Button';
 import { useLayout } from '../../hooks/useLayout';
-import { lazyScreen } from '../../navigation/lazyScreen';
+import { lazyComponent } from '../../navigation/lazyScreen';
 import { layout, radius, space, tones } from '../../styles/theme';
 import { pageHeight, ShelfPage } from './ShelfPage';
 
 // Until its code has arrived, or if it never does, the first page stands in for it.
-const ShelfCarousel = lazyScreen(
+const ShelfCarousel = lazyComponent(
   () => import('./ShelfCarousel'),
   () => null,
 );
