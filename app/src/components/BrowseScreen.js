@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { useFreshCatalogue } from '../hooks/useFreshCatalogue';
@@ -16,9 +15,6 @@ const NEVER_LOADED = {
   code: 'offline',
   message: 'Connect once to load the catalogue. It works offline after that.',
 };
-
-// Screens that are out of view stay mounted, and must not pay for each change to the cart.
-const WhileInView = ({ children }) => (useIsFocused() ? children : null);
 
 export function AwaitCatalogue() {
   const dispatch = useDispatch();
@@ -38,19 +34,13 @@ export function BrowseScreen({ brandId, children, ...props }) {
   useFreshCatalogue();
   const aside = cartPanel && (
     <View role="complementary" aria-label="Cart" style={styles.aside}>
-      <WhileInView>
-        <CartPanel />
-      </WhileInView>
+      <CartPanel />
     </View>
   );
   return (
     <Screen {...props} aside={aside}>
       {ready ? children : <AwaitCatalogue />}
-      {!cartPanel && (
-        <WhileInView>
-          <CartBar brandId={brandId} />
-        </WhileInView>
-      )}
+      {!cartPanel && <CartBar brandId={brandId} />}
     </Screen>
   );
 }

@@ -8,6 +8,7 @@ import { selectIsStaff, selectShop } from '../store/session';
 import { colors, layout } from '../styles/theme';
 import { keepPlace } from './keepPlace';
 import { linkingFor } from './links';
+import { Scene } from './Scene';
 import { STACK, TABS } from './screens';
 import { TabBar } from './TabBar';
 
@@ -19,8 +20,10 @@ const THEME = {
   colors: { ...DefaultTheme.colors, primary: colors.action, background: colors.page },
 };
 // Without the card's `flex`, a page on the web grows instead of scrolling, and lists mount every row.
-const STACK_OPTIONS = { headerShown: false, cardStyle: layout.fill, ...keepPlace.options };
+const STACK_OPTIONS = { headerShown: false, cardStyle: layout.fill, ...keepPlace.stackOptions };
 const TAB_OPTIONS = { headerShown: false };
+
+const inScene = ({ children }) => <Scene>{children}</Scene>;
 
 function useAllowed(screens) {
   const isStaff = useSelector(selectIsStaff);
@@ -30,7 +33,12 @@ function useAllowed(screens) {
 function Tabs() {
   const tabs = useAllowed(TABS);
   return (
-    <Tab.Navigator screenOptions={TAB_OPTIONS} tabBar={(props) => <TabBar {...props} />}>
+    <Tab.Navigator
+      {...keepPlace.tabProps}
+      screenOptions={TAB_OPTIONS}
+      screenLayout={inScene}
+      tabBar={(props) => <TabBar {...props} />}
+    >
       {tabs.map(({ name, icon, component }) => (
         <Tab.Screen key={name} name={name} component={component} options={{ icon }} />
       ))}
@@ -50,7 +58,7 @@ export function AppNavigator() {
       documentTitle={{ formatter: () => shopName }}
     >
       <OrderWatcher />
-      <Stack.Navigator screenOptions={STACK_OPTIONS} screenLayout={keepPlace.screenLayout}>
+      <Stack.Navigator screenOptions={STACK_OPTIONS} screenLayout={inScene}>
         <Stack.Screen name="Tabs" component={Tabs} />
         {stack.map(({ name, component }) => (
           <Stack.Screen key={name} name={name} component={component} />

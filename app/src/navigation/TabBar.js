@@ -1,14 +1,14 @@
 import { StyleSheet, View } from 'react-native';
-import { useSelector } from 'react-redux';
 import { Icon } from '../components/Icon';
 import { Tag } from '../components/Tag';
 import { Text } from '../components/Text';
 import { Touchable } from '../components/Touchable';
+import { useSelectorAfterPaint } from '../hooks/useSelectorAfterPaint';
 import { selectCartCount } from '../store/cartSelectors';
 import { colors, layout, space } from '../styles/theme';
 
 function CartCount() {
-  const count = useSelector(selectCartCount);
+  const count = useSelectorAfterPaint(selectCartCount);
   return count > 0 && <Tag label={String(count)} tone="action" solid style={styles.count} />;
 }
 

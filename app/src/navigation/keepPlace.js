@@ -1,2 +1,2 @@
-/** On a phone, a screen keeps its scroll position while another lies over it. */
-export const keepPlace = { options: {}, screenLayout: undefined };
+/** On a phone, a screen keeps its scroll position while it is out of view. */
+export const keepPlace = {};

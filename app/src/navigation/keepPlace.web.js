@@ -1,18 +1,16 @@
-import { useIsFocused } from '@react-navigation/native';
-import { StyleSheet, View } from 'react-native';
-import { layout } from '../styles/theme';
+import { StyleSheet } from 'react-native';
 
-const HiddenWhenCovered = ({ children }) => (
-  <View style={[layout.fill, !useIsFocused() && styles.covered]}>{children}</View>
-);
+// With `contentVisibility` the browser also skips their styles, layout and paint.
+const styles = StyleSheet.create({
+  covered: { visibility: 'hidden', contentVisibility: 'hidden' },
+});
 
 /**
- * A detached page has no size, so its list would collapse and come back at the top. Covered screens
- * therefore stay attached, and are hidden in a way that keeps their size.
+ * A detached page has no size, so its list would collapse and come back at the top. Screens that are
+ * out of view therefore stay attached, and are hidden in a way that keeps their size.
  */
 export const keepPlace = {
-  options: { detachPreviousScreen: false },
-  screenLayout: ({ children }) => <HiddenWhenCovered>{children}</HiddenWhenCovered>,
+  stackOptions: { detachPreviousScreen: false },
+  tabProps: { detachInactiveScreens: false },
+  covered: styles.covered,
 };
-
-const styles = StyleSheet.create({ covered: { visibility: 'hidden' } });

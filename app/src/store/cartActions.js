@@ -29,8 +29,8 @@ export const setQuantities = (changes) => (dispatch, getState) => {
     return false;
   }
   // The server is told which prices were on screen, in case they have moved by the time it hears.
-  const seen = new Map(items.map((item) => [item.productId, item.seen]));
-  const lines = edit.lines.map((line) => ({ ...line, seen: seen.get(line.productId) }));
+  const seenOf = (id) => items.findLast((item) => item.productId === id)?.seen;
+  const lines = edit.lines.map((line) => ({ ...line, seen: seenOf(line.productId) }));
   dispatch(cartUpdated({ overruled: null, items, products, queue: [...cart.queue, { lines }] }));
   return true;
 };

@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
-import { useSelector } from 'react-redux';
 import { formatRupees } from '#rules/money.js';
 import { useGo } from '../../hooks/useGo';
 import { useKeyboardShown } from '../../hooks/useKeyboardShown';
+import { useSelectorAfterPaint } from '../../hooks/useSelectorAfterPaint';
 import { selectBrandSubtotal, selectCart, selectCartCount } from '../../store/cartSelectors';
 import { colors, layout, radius, shadow, space } from '../../styles/theme';
 import { countOf } from '../../utils/text';
@@ -13,9 +13,11 @@ import { CartProgress } from './CartProgress';
 /** Floats over a list, which leaves `size.cartBarRoom` for it. */
 export function CartBar({ brandId }) {
   const go = useGo();
-  const count = useSelector(selectCartCount);
-  const subtotalPaise = useSelector((state) => selectCart(state).subtotalPaise);
-  const brandPaise = useSelector((state) => (brandId ? selectBrandSubtotal(state, brandId) : 0));
+  const count = useSelectorAfterPaint(selectCartCount);
+  const subtotalPaise = useSelectorAfterPaint((state) => selectCart(state).subtotalPaise);
+  const brandPaise = useSelectorAfterPaint((state) =>
+    brandId ? selectBrandSubtotal(state, brandId) : 0,
+  );
   // A phone scrolls the field being typed in to just above the keyboard, where the bar would hide it.
   const keyboardShown = useKeyboardShown();
   if (count === 0 || keyboardShown) return null;

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useSelector } from 'react-redux';
+import { useSelectorAfterPaint } from '../../hooks/useSelectorAfterPaint';
 import { selectCartCount } from '../../store/cartSelectors';
 import { layout, space } from '../../styles/theme';
 import { countOf } from '../../utils/text';
@@ -10,7 +10,7 @@ import { CartList } from './CartList';
 
 /** The cart, kept open beside a browsing screen. */
 export function CartPanel() {
-  const count = useSelector(selectCartCount);
+  const count = useSelectorAfterPaint(selectCartCount);
   const insets = useSafeAreaInsets();
   return (
     <>

@@ -1,8 +1,8 @@
 import { Keyboard, StyleSheet, View } from 'react-native';
-import { useSelector } from 'react-redux';
 import { formatRupees } from '#rules/money.js';
 import { useGo } from '../../hooks/useGo';
 import { useOnline } from '../../hooks/useOnline';
+import { useSelectorAfterPaint } from '../../hooks/useSelectorAfterPaint';
 import { selectCart } from '../../store/cartSelectors';
 import { layout, size } from '../../styles/theme';
 import { countOf } from '../../utils/text';
@@ -27,7 +27,7 @@ function LinesToCheck({ problems, tone, words, onShow }) {
 export function CheckoutBar({ onShowProduct, onShowSummary }) {
   const go = useGo();
   const online = useOnline();
-  const { subtotalPaise, totalPaise, violations, notices } = useSelector(selectCart);
+  const { subtotalPaise, totalPaise, violations, notices } = useSelectorAfterPaint(selectCart);
   const broken = violations.filter(({ productId }) => productId);
   const minimum = violations.find(({ code }) => code === 'minimum_order');
   const checkout = () => {

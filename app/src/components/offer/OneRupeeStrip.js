@@ -1,9 +1,10 @@
 import { memo } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { shallowEqual, useDispatch, useSelector } from 'react-redux';
+import { shallowEqual, useDispatch } from 'react-redux';
 import { packSavingPaise } from '#rules/claims.js';
 import { formatRupeesShort } from '#rules/money.js';
 import { useGo } from '../../hooks/useGo';
+import { useSelectorAfterPaint } from '../../hooks/useSelectorAfterPaint';
 import { haptics } from '../../services/haptics';
 import { setQuantity } from '../../store/cartActions';
 import { selectOneRupeeSaving, selectUnclaimed } from '../../store/claims';
@@ -50,8 +51,11 @@ const Unclaimed = memo(function Unclaimed({ product }) {
 /** For the cart: what its ₹1 packs save, and a few that are still unclaimed. */
 export function OneRupeeStrip() {
   const go = useGo();
-  const savedPaise = useSelector(selectOneRupeeSaving);
-  const unclaimed = useSelector((state) => selectUnclaimed(state).slice(0, SHOWN), shallowEqual);
+  const savedPaise = useSelectorAfterPaint(selectOneRupeeSaving);
+  const unclaimed = useSelectorAfterPaint(
+    (state) => selectUnclaimed(state).slice(0, SHOWN),
+    shallowEqual,
+  );
   if (savedPaise === 0 && unclaimed.length === 0) return null;
   return (
     <View testID="one-rupee-strip" style={styles.strip}>

@@ -1,4 +1,4 @@
-import { useFocusEffect, useIsFocused } from '@react-navigation/native';
+import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { Button } from '../../components/Button';
@@ -82,15 +82,12 @@ function Cart() {
   );
 }
 
-export default function CartScreen({ navigation }) {
+export default function CartScreen() {
   const dispatch = useDispatch();
-  // Another tab being in front is no reason to redraw the cart on every tap there.
-  const { type, routes, index } = navigation.getState();
-  const behindAnotherTab = !useIsFocused() && type === 'tab' && routes[index].name !== 'Cart';
   useFocusEffect(
     useCallback(() => {
       dispatch(flushCart());
     }, [dispatch]),
   );
-  return behindAnotherTab ? null : <Cart />;
+  return <Cart />;
 }

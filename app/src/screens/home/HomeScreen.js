@@ -1,5 +1,5 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useDeferredValue, useState } from 'react';
+import { startTransition, useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { OFFER_KINDS } from '#rules/offers.js';
@@ -88,7 +88,9 @@ function Shelves() {
   const sections = [...useSelector(selectLiveSections)].sort(byKind);
   const swipeable = useCarouselsDue();
   // The first shelf is drawn by itself, so that its products do not wait for the rest of the page.
-  const whole = useDeferredValue(true, false);
+  // Under a screen that a link opened, the rest waits until Home is seen.
+  const [whole, setWhole] = useState(false);
+  useFocusEffect(useCallback(() => startTransition(() => setWhole(true)), []));
   return (
     <Page pull={pull} style={styles.page}>
       <NextOneRupee />

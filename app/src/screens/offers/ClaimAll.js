@@ -1,9 +1,10 @@
-import { useDeferredValue, useMemo } from 'react';
+import { useMemo } from 'react';
 import { View } from 'react-native';
-import { useDispatch, useSelector, useStore } from 'react-redux';
+import { useDispatch, useStore } from 'react-redux';
 import { formatRupeesShort } from '#rules/money.js';
 import { ONE_RUPEE_PAISE } from '#rules/offers.js';
 import { Button } from '../../components/Button';
+import { useSelectorAfterPaint } from '../../hooks/useSelectorAfterPaint';
 import { haptics } from '../../services/haptics';
 import { setQuantities } from '../../store/cartActions';
 import { selectClaimIn } from '../../store/claims';
@@ -22,7 +23,7 @@ export function ClaimAll({ section, products, narrowed }) {
   const dispatch = useDispatch();
   const store = useStore();
   // A tap on one card paints before every claim is counted again, so a press reads the cart afresh.
-  const claimIn = useDeferredValue(useSelector(selectClaimIn));
+  const claimIn = useSelectorAfterPaint(selectClaimIn);
   const { open, held } = useMemo(
     () => sortClaims(claimIn, section, products),
     [claimIn, section, products],

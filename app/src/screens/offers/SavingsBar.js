@@ -1,10 +1,10 @@
 import { StyleSheet, View } from 'react-native';
-import { useSelector } from 'react-redux';
 import { cartProgress, MINIMUM_ORDER_PAISE } from '#rules/cart.js';
 import { formatRupeesShort } from '#rules/money.js';
 import { Button } from '../../components/Button';
 import { Text } from '../../components/Text';
 import { useGo } from '../../hooks/useGo';
+import { useSelectorAfterPaint } from '../../hooks/useSelectorAfterPaint';
 import { selectCart } from '../../store/cartSelectors';
 import { selectOneRupeeSaving } from '../../store/claims';
 import { layout, space, tones } from '../../styles/theme';
@@ -12,8 +12,8 @@ import { layout, space, tones } from '../../styles/theme';
 /** The total saved and the way to the minimum order. It is always there, so a claim moves no card. */
 export function SavingsBar() {
   const go = useGo();
-  const savedPaise = useSelector(selectOneRupeeSaving);
-  const shortPaise = useSelector(
+  const savedPaise = useSelectorAfterPaint(selectOneRupeeSaving);
+  const shortPaise = useSelectorAfterPaint(
     (state) => cartProgress(selectCart(state).subtotalPaise).toMinimumPaise,
   );
   const minimum = `${formatRupeesShort(MINIMUM_ORDER_PAISE)} minimum`;
