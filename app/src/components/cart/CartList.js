@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { shallowEqual, useDispatch, useSelector } from 'react-redux';
 import { formatRupees } from '#rules/money.js';
 import { useGo } from '../../hooks/useGo';
-import { usePullToRefresh } from '../../hooks/usePullToRefresh';
+import { useSelectorAfterPaint } from '../../hooks/useSelectorAfterPaint';
 import { dismissRefusal } from '../../store/cartActions';
 import {
   selectBrandSubtotal,
@@ -14,6 +14,7 @@ import {
 import { selectBrand } from '../../store/catalogue';
 import { colors, layout, radius, size, space } from '../../styles/theme';
 import { groupBy } from '../../utils/groupBy';
+import { isHeading } from '../CatalogueList';
 import { Icon } from '../Icon';
 import { Notice } from '../Notice';
 import { QuantityList } from '../product/QuantityList';
@@ -27,7 +28,7 @@ import { CheckoutBar } from './CheckoutBar';
 const BrandHeading = memo(function BrandHeading({ brandId }) {
   const go = useGo();
   const brand = useSelector((state) => selectBrand(state, brandId));
-  const subtotalPaise = useSelector((state) => selectBrandSubtotal(state, brandId));
+  const subtotalPaise = useSelectorAfterPaint((state) => selectBrandSubtotal(state, brandId));
   return (
     <Touchable role="link" onPress={() => go.to('Brand', { brandId })} style={styles.brand}>
       <Text variant="heading" numberOfLines={1} style={styles.brandName}>
@@ -66,7 +67,7 @@ export function SyncNotices() {
 }
 
 function Summary() {
-  const cart = useSelector(selectCart);
+  const cart = useSelectorAfterPaint(selectCart);
   const deliveryState = useSelector(selectDeliveryState);
   return (
     <Section title="Summary">
@@ -78,43 +79,35 @@ function Summary() {
   );
 }
 
-const keyOf = (row) => row.product?.id ?? `brand-${row.brandId}`;
-const typeOf = (row) => (row.product ? 'line' : 'brand');
-const productOf = (row) => row.product;
 const renderRow = ({ item }) => (
   <View style={layout.column}>
-    {item.product ? <CartLine product={item.product} /> : <BrandHeading brandId={item.brandId} />}
+    {isHeading(item) ? <BrandHeading brandId={item.heading} /> : <CartLine product={item} />}
   </View>
 );
 
 /** A cart that is not empty: its lines by brand, `children`, the summary and the Checkout button. */
 export function CartList({ children }) {
   const list = useRef(null);
-  const pull = usePullToRefresh();
-  const products = useSelector(selectCartProducts, shallowEqual);
+  const products = useSelectorAfterPaint(selectCartProducts, shallowEqual);
   const rows = useMemo(
     () =>
       [...groupBy(products, (product) => product.brandId)].flatMap(([brandId, group]) => [
-        { brandId },
-        ...group.map((product) => ({ product })),
+        { id: `brand-${brandId}`, heading: brandId },
+        ...group,
       ]),
     [products],
   );
   const showProduct = (productId) =>
     list.current.scrollToIndex({
-      index: rows.findIndex((row) => row.product?.id === productId),
+      index: rows.findIndex((row) => row.id === productId),
       viewPosition: 0.3,
     });
   return (
     <>
       <SyncNotices />
       <QuantityList
-        {...pull}
         ref={list}
         data={rows}
-        keyExtractor={keyOf}
-        getItemType={typeOf}
-        productOf={productOf}
         renderItem={renderRow}
         contentContainerStyle={styles.list}
         ListFooterComponent={

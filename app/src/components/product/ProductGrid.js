@@ -1,31 +1,18 @@
-import { useCallback, useEffect, useImperativeHandle, useRef } from 'react';
+import { useCallback } from 'react';
 import { StyleSheet } from 'react-native';
 import { useProductView } from '../../hooks/useProductView';
-import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { size, space } from '../../styles/theme';
+import { isHeading } from '../CatalogueList';
 import { ProductCard } from './ProductCard';
 import { ProductRow } from './ProductRow';
 import { QuantityList } from './QuantityList';
 
-const isHeading = (item) => 'heading' in item;
-const idOf = (item) => item.id;
-const typeOf = (item) => (isHeading(item) ? 'heading' : 'product');
-const productOf = (item) => (isHeading(item) ? null : item);
-
 /**
- * Products as cards or rows, whichever the buyer chose. An item with a `heading` field (and an `id`)
- * takes a whole line and is drawn by `renderHeading(item)`. `showSku` and `Extra` go to each product,
- * and other props to the FlashList. It returns to the top when `resetKey` changes.
+ * Products as cards or rows, whichever the buyer chose. An item with a `heading` is drawn by
+ * `renderHeading(item)`. `showSku` and `Extra` go to each product, and other props to the CatalogueList.
  */
-export function ProductGrid({ ref, items, resetKey, renderHeading, showSku, Extra, ...props }) {
+export function ProductGrid({ items, renderHeading, showSku, Extra, ...props }) {
   const { view, columns } = useProductView();
-  const list = useRef(null);
-  const shape = `${view}-${columns}`;
-  useImperativeHandle(ref, () => list.current);
-  useEffect(() => {
-    list.current.scrollToOffset({ offset: 0, animated: false });
-  }, [resetKey]);
-  const pull = usePullToRefresh();
   const renderItem = useCallback(
     ({ item }) => {
       if (isHeading(item)) return renderHeading(item);
@@ -34,23 +21,13 @@ export function ProductGrid({ ref, items, resetKey, renderHeading, showSku, Extr
     },
     [view, renderHeading, showSku, Extra],
   );
-  const spanHeadings = useCallback(
-    (place, item) => (place.span = isHeading(item) ? columns : 1),
-    [columns],
-  );
   return (
     <QuantityList
-      key={shape}
-      ref={list}
+      key={`${view}-${columns}`}
       data={items}
       numColumns={columns}
-      keyExtractor={idOf}
-      getItemType={typeOf}
-      productOf={productOf}
-      overrideItemLayout={spanHeadings}
       renderItem={renderItem}
       contentContainerStyle={view === 'cards' ? styles.cardList : styles.rowList}
-      {...pull}
       {...props}
     />
   );

@@ -1,15 +1,13 @@
-import { FlashList } from '@shopify/flash-list';
-import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { BrandStrip } from '../../components/brand/BrandStrip';
 import { ListHeading, StickyHeading } from '../../components/brand/ListHeading';
 import { BrowseScreen } from '../../components/BrowseScreen';
+import { CatalogueList, isHeading } from '../../components/CatalogueList';
 import { PillStrip } from '../../components/PillStrip';
 import { EmptyState } from '../../components/States';
 import { useHeadings } from '../../hooks/useHeadings';
 import { useLayout } from '../../hooks/useLayout';
-import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { usePurchases } from '../../hooks/usePurchases';
 import { selectBrandsById } from '../../store/catalogue';
 import { selectOwnBrandIds, selectPinnedBrandIds } from '../../store/purchases';
@@ -20,18 +18,9 @@ import { JumpButton, JumpRail, RAIL_WIDTH } from './JumpIndex';
 import { useDirectory } from './useDirectory';
 
 const ROW_WIDTH = 360;
-const KEEP_OFFSET = { disabled: true };
 
-const idOf = (item) => item.id;
-const typeOf = (item) => ('heading' in item ? 'heading' : 'brand');
 const renderItem = ({ item }) =>
-  'heading' in item ? (
-    <ListHeading item={item} style={styles.heading} />
-  ) : (
-    <BrandRow entry={item} />
-  );
-const spanHeadings = (place, item, _index, columns) =>
-  (place.span = 'heading' in item ? columns : 1);
+  isHeading(item) ? <ListHeading item={item} style={styles.heading} /> : <BrandRow entry={item} />;
 
 function OwnBrands() {
   const brands = useSelector(selectBrandsById);
@@ -68,11 +57,6 @@ function Directory({ directory }) {
   const { items, search, trades, lines, narrowed, choiceKey } = directory;
   const { listProps, headings, passed, current, jumpTo } = useHeadings(items);
   const columns = Math.max(1, Math.floor(useLayout().browseWidth / ROW_WIDTH));
-  const pull = usePullToRefresh();
-  const list = listProps.ref;
-  useEffect(() => {
-    list.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [list, choiceKey]);
   const indexed = headings.length > 1;
   return (
     <>
@@ -86,21 +70,16 @@ function Directory({ directory }) {
         <NoBrands search={search} />
       ) : (
         <View style={layout.fill}>
-          <FlashList
+          <CatalogueList
             key={columns}
             testID="brand-directory"
             data={items}
             numColumns={columns}
-            keyExtractor={idOf}
-            getItemType={typeOf}
-            overrideItemLayout={spanHeadings}
+            resetKey={choiceKey}
             renderItem={renderItem}
             ListHeaderComponent={narrowed ? null : OwnBrands}
-            keyboardShouldPersistTaps="handled"
             showsVerticalScrollIndicator={false}
-            maintainVisibleContentPosition={KEEP_OFFSET}
             contentContainerStyle={indexed ? styles.besideRail : styles.list}
-            {...pull}
             {...listProps}
           />
           <StickyHeading item={passed} />

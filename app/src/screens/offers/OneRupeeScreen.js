@@ -32,7 +32,6 @@ const NONE_LIVE = 'No ₹1 offers right now';
 const NEVER_LOADED = { code: 'offline', message: 'Connect once to load the offers.' };
 
 const dayAndMonth = (time) => formatDate(time).replace(/ \d+$/, '');
-const idOf = (product) => product.id;
 // Everything here costs ₹1, so prices are sorted and filtered by what they usually are.
 const usualPrice = (product) => product.unitPricePaise;
 
@@ -66,7 +65,6 @@ function NoneLive({ upcoming, onChoose }) {
 
 function Claims({ section, phase, live, upcoming, onChoose }) {
   const columns = useColumns('cards');
-  const pull = usePullToRefresh();
   const products = useSelector((state) => selectSectionProducts(state, section));
   const browse = useProductFilters(products, undefined, usualPrice);
   const renderItem = useCallback(
@@ -104,11 +102,10 @@ function Claims({ section, phase, live, upcoming, onChoose }) {
       {phase === 'live' && <SavingsBar />}
       <MissingBrandsNotice />
       <QuantityList
-        {...pull}
         key={`${columns} ${browse.choiceKey}`}
+        testID="claims"
         data={browse.items}
         numColumns={columns}
-        keyExtractor={idOf}
         renderItem={renderItem}
         contentContainerStyle={styles.list}
         ListHeaderComponent={header}
