@@ -1,5 +1,5 @@
 import { useDispatch, useSelector } from 'react-redux';
-import { stockLevel } from '#rules/products.js';
+import { slabFor, stockLevel } from '#rules/products.js';
 import { setQuantity } from '../store/cartActions';
 import { selectCartEntry } from '../store/cartSelectors';
 import { selectOffers } from '../store/sections';
@@ -16,6 +16,7 @@ export function useCartLine(product) {
     offers,
     entry,
     qty,
+    slab: slabFor(product, qty),
     setQty,
     stepper: { product, offers, qty, disabled, onChange: setQty },
   };

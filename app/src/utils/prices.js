@@ -1,11 +1,11 @@
 import { formatUnits } from '#rules/quantities.js';
 
-/** The offer that a list shows on a product: the cheapest open one, if it beats the usual price. */
-export const shownOffer = (product, offers) =>
-  offers[0]?.pricePaise < product.unitPricePaise ? offers[0] : null;
+/** The offer that a list shows on a product: the cheapest open one, if it beats the usual price or the `slab` in force. */
+export const shownOffer = (product, offers, slab) =>
+  offers[0]?.pricePaise < (slab ?? product).unitPricePaise ? offers[0] : null;
 
-export const shownPrice = (product, offers) =>
-  shownOffer(product, offers)?.pricePaise ?? product.unitPricePaise;
+export const shownPrice = (product, offers, slab) =>
+  shownOffer(product, offers, slab)?.pricePaise ?? (slab ?? product).unitPricePaise;
 
 export const offerTone = (kind) => (kind === 'one_rupee' ? 'rupee' : 'success');
 

@@ -9,12 +9,12 @@ import { BrandLink } from '../brand/BrandLink';
 import { Picture } from '../Picture';
 import { Tag } from '../Tag';
 import { Touchable } from '../Touchable';
-import { Byline, OfferTag, Price, ShortName, StockTag, Terms } from './ProductParts';
+import { Byline, OfferTag, PriceAndStock, ShortName, Terms } from './ProductParts';
 import { QuantityNote } from './QuantityNote';
 import { QuantityStepper } from './QuantityStepper';
 
-// Apart from the stepper, so that a change of quantity does not redraw it.
-const Face = memo(function Face({ product, offers, showSku }) {
+// Apart from the stepper, so that a change of quantity redraws it only on reaching another slab.
+const Face = memo(function Face({ product, offers, slab, showSku }) {
   const go = useGo();
   return (
     <View>
@@ -23,12 +23,9 @@ const Face = memo(function Face({ product, offers, showSku }) {
         <Picture url={product.images[0]} style={styles.picture} />
         {showSku && <Byline product={product} sku />}
         <ShortName product={product} style={styles.name} />
-        <View style={styles.price}>
-          <Price product={product} offers={offers} />
-        </View>
-        <Terms product={product} offers={offers} />
-        <StockTag product={product} style={styles.stock} />
-        <OfferTag kind={shownOffer(product, offers)?.kind} style={styles.offer} />
+        <PriceAndStock product={product} offers={offers} slab={slab} style={styles.price} />
+        <Terms product={product} offers={offers} slab={slab} />
+        <OfferTag kind={shownOffer(product, offers, slab)?.kind} style={styles.offer} />
       </Touchable>
     </View>
   );
@@ -36,13 +33,13 @@ const Face = memo(function Face({ product, offers, showSku }) {
 
 /** `Extra` is a component that takes `product`, for one more line such as "Last time: 12 packs". */
 export const ProductCard = memo(function ProductCard({ product, showSku, Extra, style }) {
-  const { offers, entry, qty, stepper } = useCartLine(product);
+  const { offers, entry, qty, slab, stepper } = useCartLine(product);
   return (
     <View
       testID={`product-${product.id}`}
       style={[layout.card, styles.card, qty > 0 && styles.inCart, style]}
     >
-      <Face product={product} offers={offers} showSku={showSku} />
+      <Face product={product} offers={offers} slab={slab} showSku={showSku} />
       <QuantityStepper {...stepper} />
       <QuantityNote entry={entry} />
       {Extra && <Extra product={product} />}
@@ -66,7 +63,6 @@ const styles = StyleSheet.create({
   name: { minHeight: 38 },
   price: { marginVertical: 2 },
   offer: { position: 'absolute', top: 80, left: space.xs },
-  stock: { position: 'absolute', top: space.xs, left: space.xs },
   count: { position: 'absolute', top: space.md, right: space.md, pointerEvents: 'none' },
   countUnderBrand: { top: space.xxl },
 });

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { formatCount, formatRupees, formatRupeesShort } from '#rules/money.js';
@@ -33,18 +34,18 @@ export function OfferTag({ kind, style }) {
   ) : null;
 }
 
-/** The wholesale price of one unit, with the usual one struck out during an offer. */
-export function Price({ product, offers, variant = 'heading' }) {
-  const offer = shownOffer(product, offers);
+/** What one unit costs with the `slab` in force, and the usual price struck out during an offer. */
+export function Price({ product, offers, slab, variant = 'heading' }) {
+  const offer = shownOffer(product, offers, slab);
   const usual = formatRupees(product.unitPricePaise);
   return (
     <View style={styles.price}>
       <Text variant={variant} tone={offer ? offerTone(offer.kind) : 'action'}>
         {offer?.kind === 'one_rupee'
           ? formatRupeesShort(offer.pricePaise)
-          : formatRupees(shownPrice(product, offers))}
+          : formatRupees(shownPrice(product, offers, slab))}
       </Text>
-      {offer && (
+      {shownOffer(product, offers) && (
         <Text variant="caption" tone="muted" struck aria-label={`usually ${usual}`}>
           {usual}
         </Text>
@@ -53,13 +54,22 @@ export function Price({ product, offers, variant = 'heading' }) {
   );
 }
 
+export const PriceAndStock = memo(function PriceAndStock({ product, offers, slab, style }) {
+  return (
+    <View style={[styles.priceAndStock, style]}>
+      <Price product={product} offers={offers} slab={slab} />
+      <StockTag product={product} />
+    </View>
+  );
+});
+
 /** "MRP ₹15 · 33% margin" and "Pack of 10 · Min 20". */
-export function Terms({ product, offers }) {
+export function Terms({ product, offers, slab }) {
   return (
     <>
       <Text variant="caption" tone="muted">
         MRP {formatRupeesShort(product.mrpPaise)} ·{' '}
-        {Math.floor(marginPct(product, shownPrice(product, offers)))}% margin
+        {Math.floor(marginPct(product, shownPrice(product, offers, slab)))}% margin
       </Text>
       <Text variant="caption" tone="muted">
         {packLabel(product)} · Min {formatCount(minimumQty(product))}
@@ -96,4 +106,10 @@ export function Byline({ product, sku, tone = 'muted' }) {
 
 const styles = StyleSheet.create({
   price: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: space.xs },
+  priceAndStock: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
 });

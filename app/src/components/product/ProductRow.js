@@ -7,11 +7,11 @@ import { shownOffer } from '../../utils/prices';
 import { BrandLink } from '../brand/BrandLink';
 import { Picture } from '../Picture';
 import { Touchable } from '../Touchable';
-import { Byline, OfferTag, Price, ShortName, StockTag, Terms } from './ProductParts';
+import { Byline, OfferTag, PriceAndStock, ShortName, Terms } from './ProductParts';
 import { QuantityNote } from './QuantityNote';
 import { QuantityStepper } from './QuantityStepper';
 
-const Face = memo(function Face({ product, offers, showSku }) {
+const Face = memo(function Face({ product, offers, slab, showSku }) {
   const go = useGo();
   return (
     <View style={layout.fill}>
@@ -31,7 +31,7 @@ const Face = memo(function Face({ product, offers, showSku }) {
         <View style={layout.fill}>
           <ShortName product={product} />
           {showSku && <Byline product={product} sku />}
-          <Terms product={product} offers={offers} />
+          <Terms product={product} offers={offers} slab={slab} />
         </View>
       </Touchable>
     </View>
@@ -40,16 +40,13 @@ const Face = memo(function Face({ product, offers, showSku }) {
 
 /** The dense form of ProductCard, with the same props. */
 export const ProductRow = memo(function ProductRow({ product, showSku, Extra, style }) {
-  const { offers, entry, stepper } = useCartLine(product);
+  const { offers, entry, slab, stepper } = useCartLine(product);
   return (
     <View testID={`product-${product.id}`} style={[layout.bar, styles.row, style]}>
       <View style={styles.columns}>
-        <Face product={product} offers={offers} showSku={showSku} />
+        <Face product={product} offers={offers} slab={slab} showSku={showSku} />
         <View style={styles.order}>
-          <View style={styles.price}>
-            <Price product={product} offers={offers} />
-            <StockTag product={product} />
-          </View>
+          <PriceAndStock product={product} offers={offers} slab={slab} />
           <QuantityStepper {...stepper} />
         </View>
       </View>
@@ -65,10 +62,4 @@ const styles = StyleSheet.create({
   face: { flexGrow: 1, flexDirection: 'row', gap: space.sm },
   mark: { position: 'absolute', top: 0, left: 0 },
   order: { width: 144, gap: space.xs },
-  price: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-  },
 });

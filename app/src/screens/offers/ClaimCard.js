@@ -49,7 +49,7 @@ function Deal({ product, limit }) {
 }
 
 // Apart from the control, so that a claim does not redraw it.
-const Face = memo(function Face({ product, offers, onOffer, limit, packsLeft }) {
+const Face = memo(function Face({ product, offers, slab, onOffer, limit, packsLeft }) {
   const go = useGo();
   return (
     <Touchable
@@ -64,8 +64,8 @@ const Face = memo(function Face({ product, offers, onOffer, limit, packsLeft }) 
         <Deal product={product} limit={limit} />
       ) : (
         <>
-          <Price product={product} offers={offers} />
-          <Terms product={product} offers={offers} />
+          <Price product={product} offers={offers} slab={slab} />
+          <Terms product={product} offers={offers} slab={slab} />
         </>
       )}
       {packsLeft > 0 && (
@@ -94,6 +94,7 @@ export const ClaimCard = memo(function ClaimCard({ product, section, phase }) {
       <Face
         product={product}
         offers={offers}
+        slab={onOffer ? undefined : line.slab}
         onOffer={onOffer}
         limit={claim.limit}
         packsLeft={onOffer && phase === 'live' ? section.packsLeft[product.id] : undefined}
@@ -122,6 +123,6 @@ const styles = StyleSheet.create({
   faded: { opacity: 0.4 },
   name: { flexGrow: 1 },
   usual: { fontWeight: '400' },
-  left: { position: 'absolute', top: space.xs, left: space.xs },
+  left: { alignSelf: 'flex-start', marginTop: space.xs },
   count: { position: 'absolute', top: space.md, right: space.md, pointerEvents: 'none' },
 });

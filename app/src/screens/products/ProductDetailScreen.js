@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { formatRupees } from '#rules/money.js';
-import { minimumQty, priceWithGst, stockLevel } from '#rules/products.js';
+import { minimumQty, priceWithGst, slabFor, stockLevel } from '#rules/products.js';
 import { formatQty, formatUnits, stepUp } from '#rules/quantities.js';
 import { InCatalogues } from '../../components/brand/InCatalogues';
 import { LastTime } from '../../components/brand/LastTime';
@@ -29,16 +29,16 @@ import { AddToCart } from './AddToCart';
 import { PriceSlabs } from './PriceSlabs';
 import { ProductPictures } from './ProductPictures';
 
-function Overview({ product, offers, brand, onRepeated }) {
+function Overview({ product, offers, slab, brand, onRepeated }) {
   const go = useGo();
-  const offer = shownOffer(product, offers);
-  const withGst = priceWithGst(shownPrice(product, offers), product.gstRatePct);
+  const offer = shownOffer(product, offers, slab);
+  const withGst = priceWithGst(shownPrice(product, offers, slab), product.gstRatePct);
   return (
     <Section>
       <ProductPictures product={product} />
       <Heading variant="title">{product.name}</Heading>
       <View>
-        <Price product={product} offers={offers} variant="display" />
+        <Price product={product} offers={offers} slab={slab} variant="display" />
         <Text variant="small" tone="muted">
           per {unitLabel(product)}, {formatRupees(withGst)} with GST · MRP{' '}
           {formatRupees(product.mrpPaise)}
@@ -108,6 +108,7 @@ function ProductDetail({ product }) {
         <Overview
           product={product}
           offers={offers}
+          slab={slabFor(product, qty)}
           brand={brand}
           onRepeated={() => setChosenQty(null)}
         />
