@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { formatPacks, formatUnits } from '#rules/quantities.js';
@@ -43,11 +44,11 @@ function RepeatButton({ product, purchase, onRepeated }) {
 }
 
 /** "Last time: 12 packs" on a product that the buyer has bought. A tap sets that quantity again. */
-export function LastTime({ product, onRepeated }) {
+export const LastTime = memo(function LastTime({ product, onRepeated }) {
   const purchase = useSelector((state) => selectPurchasesByProduct(state).get(product.id));
   if (!purchase) return null;
   return <RepeatButton product={product} purchase={purchase} onRepeated={onRepeated} />;
-}
+});
 
 const styles = StyleSheet.create({
   button: {

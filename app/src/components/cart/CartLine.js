@@ -2,11 +2,10 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { formatCount, formatRupees } from '#rules/money.js';
-import { slabFor } from '#rules/products.js';
 import { formatQty } from '#rules/quantities.js';
 import { useCartLine } from '../../hooks/useCartLine';
 import { useGo } from '../../hooks/useGo';
-import { dismissNotices } from '../../store/cartActions';
+import { dismissNotices, setQuantity } from '../../store/cartActions';
 import { colors, layout, space } from '../../styles/theme';
 import { IconButton } from '../Button';
 import { Notice } from '../Notice';
@@ -35,11 +34,41 @@ export function PriceLine({ line, slab }) {
   );
 }
 
+// Apart from the stepper, so that a change of quantity does not redraw it.
+const Title = memo(function Title({ product }) {
+  const dispatch = useDispatch();
+  const go = useGo();
+  return (
+    <View style={layout.row}>
+      <Touchable
+        role="link"
+        onPress={() => go.to('Product', { productId: product.id })}
+        style={[layout.row, layout.fill]}
+      >
+        <Picture url={product.images[0]} size={44} />
+        <View style={layout.fill}>
+          <Text variant="label" numberOfLines={2}>
+            {product.name}
+          </Text>
+          <Text variant="caption" tone="muted">
+            {product.sku} · GST {product.gstRatePct}%
+          </Text>
+        </View>
+      </Touchable>
+      <IconButton
+        icon="trash-outline"
+        label={`Remove ${product.name}`}
+        onPress={() => dispatch(setQuantity(product, 0))}
+        style={styles.remove}
+      />
+    </View>
+  );
+});
+
 /** One product in the cart, with a line for each price it is charged at and any rule that it breaks. */
 export const CartLine = memo(function CartLine({ product }) {
   const dispatch = useDispatch();
-  const go = useGo();
-  const { entry, offers, qty, setQty, stepper } = useCartLine(product);
+  const { entry, offers, qty, slab, setQty, stepper } = useCartLine(product);
   if (!entry) return null;
   const { lines, violation, notice } = entry;
   const remove = { title: 'Remove', onPress: () => setQty(0) };
@@ -54,29 +83,7 @@ export const CartLine = memo(function CartLine({ product }) {
     : [remove];
   return (
     <View testID={`cart-line-${product.id}`} style={styles.line}>
-      <View style={layout.row}>
-        <Touchable
-          role="link"
-          onPress={() => go.to('Product', { productId: product.id })}
-          style={[layout.row, layout.fill]}
-        >
-          <Picture url={product.images[0]} size={44} />
-          <View style={layout.fill}>
-            <Text variant="label" numberOfLines={2}>
-              {product.name}
-            </Text>
-            <Text variant="caption" tone="muted">
-              {product.sku} · GST {product.gstRatePct}%
-            </Text>
-          </View>
-        </Touchable>
-        <IconButton
-          icon="trash-outline"
-          label={`Remove ${product.name}`}
-          onPress={remove.onPress}
-          style={styles.remove}
-        />
-      </View>
+      <Title product={product} />
       <View style={layout.spread}>
         <View style={layout.fill}>
           <Text variant="small">{formatQty(product, qty)}</Text>
@@ -85,7 +92,7 @@ export const CartLine = memo(function CartLine({ product }) {
         <QuantityStepper {...stepper} style={styles.stepper} />
       </View>
       {lines.map((line) => (
-        <PriceLine key={line.offerSectionId} line={line} slab={slabFor(product, qty)} />
+        <PriceLine key={line.offerSectionId} line={line} slab={slab} />
       ))}
       <Notice
         tone="warning"

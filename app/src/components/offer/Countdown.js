@@ -10,6 +10,7 @@ import { Icon } from '../Icon';
 import { Text } from '../Text';
 
 const SECOND = 1000;
+const BAR_STEPS = 500;
 
 /** "6d 04h 10m", and within a day "4h 10m 33s". */
 function formatTimeLeft(ms) {
@@ -20,44 +21,68 @@ function formatTimeLeft(ms) {
     : `${hours}h ${minutes}m ${twoDigits(Math.floor((ms % MINUTE) / SECOND))}s`;
 }
 
-/** The time until `moment` by the server's clock, ticking only while the screen is in view. */
-function useTimeLeft(moment) {
-  const [now, setNow] = useState(serverNow);
+/** `describe(ms)` of the time until `moment`, by the server's clock. It ticks only while in view, and redraws only on a change. */
+function useTimeLeft(moment, describe) {
+  const read = useCallback(
+    () => describe(Math.max(0, Date.parse(moment) - serverNow())),
+    [moment, describe],
+  );
+  const [value, setValue] = useState(read);
   useFocusEffect(
     useCallback(() => {
-      const tick = () => setNow(serverNow());
+      const tick = () => setValue(read());
       const timer = setInterval(tick, SECOND);
       tick();
       return () => clearInterval(timer);
-    }, []),
+    }, [read]),
   );
-  return Math.max(0, Date.parse(moment) - now);
+  return value;
+}
+
+function Clock({ moment, upcoming, tone }) {
+  const left = useTimeLeft(moment, formatTimeLeft);
+  return (
+    <Text role="timer" variant="label" tone={tone} style={styles.left}>
+      {upcoming ? 'Starts' : 'Ends'} in {left}
+    </Text>
+  );
+}
+
+function TimeBar({ section: { startsAt, endsAt }, ...props }) {
+  const shareOf = useCallback(
+    (ms) => Math.ceil((BAR_STEPS * ms) / (Date.parse(endsAt) - Date.parse(startsAt))) / BAR_STEPS,
+    [startsAt, endsAt],
+  );
+  const progress = useTimeLeft(endsAt, shareOf);
+  return (
+    <Bar
+      aria-hidden
+      progress={progress}
+      animated={false}
+      width={null}
+      height={4}
+      borderWidth={0}
+      {...props}
+    />
+  );
 }
 
 /** The time to a section's end, or to its start if it is `upcoming`. A tick redraws nothing else. */
 export const Countdown = memo(function Countdown({ section, upcoming, inverse, style }) {
   const moment = upcoming ? section.startsAt : section.endsAt;
-  const left = useTimeLeft(moment);
   const tone = inverse ? 'inverse' : offerTone(section.kind);
   return (
     <View style={[styles.countdown, style]}>
       <View style={[layout.wrap, styles.words]}>
         <Icon name="time-outline" size={16} tone={tone} />
-        <Text role="timer" variant="label" tone={tone} style={styles.left}>
-          {upcoming ? 'Starts' : 'Ends'} in {formatTimeLeft(left)}
-        </Text>
+        <Clock key={moment} moment={moment} upcoming={upcoming} tone={tone} />
         <Text variant="caption" tone={tone}>
           {formatDateTime(moment)}
         </Text>
       </View>
       {!upcoming && (
-        <Bar
-          aria-hidden
-          progress={left / (Date.parse(section.endsAt) - Date.parse(section.startsAt))}
-          animated={false}
-          width={null}
-          height={4}
-          borderWidth={0}
+        <TimeBar
+          section={section}
           color={toneColor(tone)}
           unfilledColor={inverse ? 'rgba(255, 255, 255, 0.3)' : colors.hairline}
         />

@@ -1,4 +1,4 @@
-import { useContext, useEffect, useRef, useState } from 'react';
+import { memo, useContext, useEffect, useLayoutEffect, useRef, useState } from 'react';
 import { Keyboard, Platform, StyleSheet, TextInput, View } from 'react-native';
 import { snapQty, stepDown, stepUp } from '#rules/quantities.js';
 import { useToast } from '../../hooks/useToast';
@@ -14,6 +14,20 @@ const SELECT_ON_FOCUS =
   Platform.OS === 'web'
     ? { onFocus: (event) => event.target.select() }
     : { selectTextOnFocus: true };
+
+// It takes the stepper's latest `step` through a ref, so that a new quantity does not redraw it.
+const StepButton = memo(function StepButton({ up, name, disabled, stepRef }) {
+  return (
+    <Touchable
+      label={`${up ? 'More' : 'Less'} of ${name}`}
+      disabled={disabled}
+      onPress={() => stepRef.current(up ? stepUp : stepDown)}
+      style={[styles.button, up && styles.more]}
+    >
+      <Icon name={up ? 'add' : 'remove'} tone={up ? 'inverse' : 'action'} />
+    </Touchable>
+  );
+});
 
 /**
  * Steps in packs, and takes a typed number of units that snaps up when the field is left. With
@@ -60,10 +74,14 @@ export function QuantityStepper({ product, offers, qty, onChange, disabled, eage
     return () => hidden.remove();
   }, [typing]);
 
-  function step(next) {
-    onChange(next(product, commit(), offers));
-    haptics.tap();
-  }
+  const stepRef = useRef(null);
+  useLayoutEffect(() => {
+    stepRef.current = (next) => {
+      onChange(next(product, commit(), offers));
+      haptics.tap();
+    };
+  });
+
   function submit() {
     commit();
     if (!order?.move(product.id, 1)) input.current?.blur();
@@ -76,14 +94,7 @@ export function QuantityStepper({ product, offers, qty, onChange, disabled, eage
   const active = qty > 0;
   return (
     <View style={[styles.stepper, active && styles.active, style]}>
-      <Touchable
-        label={`Less of ${product.name}`}
-        disabled={disabled || !active}
-        onPress={() => step(stepDown)}
-        style={styles.button}
-      >
-        <Icon name="remove" tone="action" />
-      </Touchable>
+      <StepButton name={product.name} disabled={disabled || !active} stepRef={stepRef} />
       <TextInput
         ref={input}
         aria-label={`Quantity of ${product.name}`}
@@ -103,14 +114,7 @@ export function QuantityStepper({ product, offers, qty, onChange, disabled, eage
         onKeyPress={keyPress}
         style={[styles.input, qty > 9999 && styles.longInput]}
       />
-      <Touchable
-        label={`More of ${product.name}`}
-        disabled={disabled}
-        onPress={() => step(stepUp)}
-        style={[styles.button, styles.more]}
-      >
-        <Icon name="add" tone="inverse" />
-      </Touchable>
+      <StepButton up name={product.name} disabled={disabled} stepRef={stepRef} />
     </View>
   );
 }

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { formatCount } from '#rules/money.js';
-import { Button, IconButton } from '../../components/Button';
+import { IconButton } from '../../components/Button';
 import { Icon } from '../../components/Icon';
 import { QuantityStepper } from '../../components/product/QuantityStepper';
 import { Text } from '../../components/Text';
@@ -47,10 +47,20 @@ export function ClaimControl({ product, claim: { state, packs, limit, mixed }, l
   const take = () => line.setQty((packs + 1) * product.packSize) && haptics.success();
   const giveBack = () => line.setQty((packs - 1) * product.packSize) && haptics.tap();
   const giveBackLabel = `Give back ${product.name}`;
-  if (state === 'open')
+  // One button serves both states, so that the keyboard's focus stays on it.
+  if (state === 'open') {
     return (
-      <Button title="Claim" label={`Claim ${product.name}`} kind="rupee" compact onPress={take} />
+      <Touchable
+        label={`Claim ${product.name}`}
+        onPress={take}
+        style={[styles.control, styles.open]}
+      >
+        <Text variant="label" tone="inverse">
+          Claim
+        </Text>
+      </Touchable>
     );
+  }
   if (limit === 1 && packs === 1) {
     return (
       <Touchable label={giveBackLabel} onPress={giveBack} style={[styles.control, styles.held]}>
@@ -83,6 +93,7 @@ const styles = StyleSheet.create({
     gap: space.xs,
     borderRadius: radius.md,
   },
+  open: { backgroundColor: tones.rupee.text },
   closed: { backgroundColor: colors.well },
   held: { backgroundColor: tones.rupee.tint },
   several: { justifyContent: 'space-between', gap: 0 },
