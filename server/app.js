@@ -17,6 +17,7 @@ import { stopGracefully } from './http/stopping.js';
 import { webAppRoutes } from './http/web-app.js';
 import { invoiceReportRoutes } from './invoices/report-routes.js';
 import { invoiceRoutes } from './invoices/routes.js';
+import { logRequests } from './log.js';
 import { offerRoutes } from './offers/routes.js';
 import { orderRoutes } from './orders/routes.js';
 import { staffOrderRoutes } from './orders/staff-routes.js';
@@ -89,22 +90,7 @@ export async function buildApp(shop) {
     if (!reply.hasHeader('cache-control')) reply.header('cache-control', 'no-store');
     done(null, payload);
   });
-  // The query is left out of the log: it can hold a link's signature.
-  app.addHook('onResponse', (request, reply, done) => {
-    const [path] = request.url.split('?');
-    const level = request.method === 'GET' && reply.statusCode < 400 ? 'debug' : 'info';
-    request.log[level](
-      {
-        method: request.method,
-        path,
-        status: reply.statusCode,
-        userId: request.session?.userId,
-        ms: Math.round(reply.elapsedTime),
-      },
-      'request',
-    );
-    done();
-  });
+  logRequests(app);
 
   await protect(app, shop);
   compressAnswers(app);

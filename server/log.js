@@ -13,3 +13,22 @@ export function createLog(level) {
     .on('error', () => {});
   return pino({ level, serializers: { err }, timestamp: pino.stdTimeFunctions.isoTime }, output);
 }
+
+/** A line for each answer. The query is left out: it can hold a link's signature. */
+export function logRequests(app) {
+  app.addHook('onResponse', (request, reply, done) => {
+    const [path] = request.url.split('?');
+    const level = request.method === 'GET' && reply.statusCode < 400 ? 'debug' : 'info';
+    request.log[level](
+      {
+        method: request.method,
+        path,
+        status: reply.statusCode,
+        userId: request.session?.userId,
+        ms: Math.round(reply.elapsedTime),
+      },
+      'request',
+    );
+    done();
+  });
+}

@@ -5,7 +5,6 @@ export const COLORS = {
   tint: '#EFF6FF',
   panel: '#F3F4F6',
   rule: '#C4C9D1',
-  green: '#166534',
   white: '#FFFFFF',
 };
 
