@@ -14,6 +14,7 @@ const options = { env, stdio: ['ignore', process.stderr, process.stderr] };
  * To install from git, npm first runs `npm install` in a temporary clone. Under --global that
  * inherits the flag, and puts a link to the clone in place of the folder being filled. This makes
  * the folder again, with its dependencies; npm then adds the package and runs their scripts.
+ * With --install-links npm makes no link, and there is nothing to mend.
  */
 function mendGlobalGitInstall() {
   const temporary = path.basename(ROOT).startsWith('git-clone');
