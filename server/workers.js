@@ -1,5 +1,5 @@
 // Slow work runs in worker threads, so that it stalls nobody. A job is the default export of the
-// module at a URL, and a `Refusal` that it throws is thrown here. A thread costs about 40 MB, so
+// module at a URL, and a `Refusal` that it throws is thrown here. A thread costs about 50 MB, so
 // there are two at most: one that jobs share, and one for a file that somebody sent.
 import { once } from 'node:events';
 import { Worker } from 'node:worker_threads';
@@ -12,8 +12,11 @@ const CHECK_LIMITS_MS = 20;
 
 export class OverLimit extends Error {}
 
-const startThread = () =>
-  new Worker(ENTRY, { resourceLimits: { maxYoungGenerationSizeMb: YOUNG_HEAP_MB } });
+// A native add-on is never unloaded. What a library prints on missing one stays out of the log.
+const WITHOUT_ADDONS = { execArgv: ['--no-addons'], stderr: true };
+
+const startThread = (options) =>
+  new Worker(ENTRY, { ...options, resourceLimits: { maxYoungGenerationSizeMb: YOUNG_HEAP_MB } });
 
 async function ask(thread, module, input, signal) {
   thread.postMessage({ module: String(module), input });
@@ -76,7 +79,7 @@ export const runWithinLimits = oneAtATime(async (module, input, { seconds, megab
   const watch = setInterval(() => {
     if (performance.now() > deadline || process.memoryUsage.rss() > ceiling) over.abort();
   }, CHECK_LIMITS_MS);
-  const thread = startThread();
+  const thread = startThread(WITHOUT_ADDONS);
   try {
     return await ask(thread, module, input, over.signal);
   } catch (error) {

@@ -1,6 +1,7 @@
 // Runs in a worker thread.
 import { MAX_CATALOGUE_PAGES } from '#rules/inputs.js';
 import { formatCount } from '#rules/money.js';
+import '../pdf/frugal-reading.js';
 import { readPageTexts } from '../pdf/read-text.js';
 import { Refusal, refusal } from '../refusal.js';
 
@@ -9,10 +10,6 @@ const MAX_TEXT_LENGTH = 10_000_000;
 // Readers allow stray bytes before the header, and some programs pad the end.
 const HEAD_BYTES = 1024;
 const TAIL_BYTES = 64 * 1024;
-
-// With this, pdf.js unpacks a whole stream into small pieces, which the allocator never hands back
-// to the system. Without it, pdf.js uses one buffer that goes when the thread does.
-delete globalThis.DecompressionStream;
 
 const unreadable = (message) => refusal('invalid_input', message);
 const damaged = () => unreadable('This PDF is damaged or incomplete. Download or export it again.');

@@ -5,6 +5,7 @@ import http from 'node:http';
 import { json } from 'node:stream/consumers';
 import { after, test } from 'node:test';
 import { actorsFor } from './support/actors.js';
+import { pdfOf } from './support/pdf.js';
 import {
   cleanUp,
   eventually,
@@ -25,6 +26,7 @@ test('a stop finishes the order under way and ends long polls, and the log holds
   const shipped = await advance(await buyer.order([[pen, 20]]), 'shipped');
   const { pdfUrl } = await buyer.get(`/invoices/${shipped.id}`);
   await anyone.get(pdfUrl);
+  await staff.post(`/staff/brands/${pen.brandId}/catalogues?title=Pens`, await pdfOf(['A-1']));
   await anyone.send('POST', '/auth/google', { idToken: 'a-google-token' });
 
   await buyer.post('/push-tokens', { token: 'a-device-token', platform: 'android' });
