@@ -32,7 +32,7 @@ test('installed outside the checkout, `stationery demo` serves the whole shop', 
 
   const options = { command: [path.join(prefix, 'bin/stationery')], cwd: scratchFolder() };
   const { url } = await startServer('demo', {}, options);
-  const { anyone, addBuyer, addProduct, advance } = await actorsFor(url);
+  const { anyone, addBuyer, addProduct, advance, staff } = await actorsFor(url);
 
   // The set grows as it is walked: the page names scripts, which name more scripts, fonts and pictures.
   const files = new Set(['/']);
@@ -58,6 +58,10 @@ test('installed outside the checkout, `stationery demo` serves the whole shop', 
   );
   for (const { pdfUrl } of [catalogues[0], priceList, await buyer.get(`/invoices/${order.id}`)])
     assert.match(String((await anyone.get(pdfUrl)).subarray(0, 5)), /^%PDF-/);
+
+  const upload = `/staff/brands/${found.brandId}/catalogues?title=Copy`;
+  const { pages } = await staff.post(upload, await anyone.get(priceList.pdfUrl));
+  assert.ok(pages[found.id]);
 
   const backup = await run(['backup', 'shop.backup'], { DATA_DIR: 'data/sample' }, options);
   assert.equal(backup.status, 0, backup.output);
