@@ -16,7 +16,7 @@ import { reserveClaims, takeClaims } from '../offers/claims.js';
 import { outstandingOf } from '../payments/credit.js';
 import { refusal, refuseIf } from '../refusal.js';
 import { billingFor } from './billing.js';
-import { allOrders, orderCodec, orderCounter, serialOf, statusCounter } from './records.js';
+import { orderCodec, orderCounter, readOrder, serialOf, statusCounter } from './records.js';
 
 /** How each broken rule of a cart refuses an order, most telling first. */
 const VIOLATIONS = [
@@ -30,7 +30,11 @@ const VIOLATIONS = [
 ];
 
 const ordersWithKey = prepared((db, userId, key) =>
-  allOrders(db).where('userId', '=', userId).where('idempotencyKey', '=', key),
+  db
+    .selectFrom('orders')
+    .select('id')
+    .where('userId', '=', userId)
+    .where('idempotencyKey', '=', key),
 );
 
 const unpaidOnline = prepared((db, userId) =>
@@ -116,7 +120,7 @@ async function place(shop, tx, userId, request) {
   // An order already placed is the answer even if its address has since been removed.
   await Promise.allSettled(reading);
   const [earlier] = await reading[0];
-  if (earlier) return orderCodec.fromRow(earlier);
+  if (earlier) return readOrder(tx.db, earlier.id);
 
   const [, shopper, owing] = await Promise.all(reading);
   const { profile, cart, address, pincodeRecord } = shopper;
