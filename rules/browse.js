@@ -13,8 +13,12 @@ const PRICE_BANDS = [
 
 const ownPrice = (product) => product.unitPricePaise;
 
-const isEco = (product) => product.eco;
-const isInStock = (product) => !isOutOfStock(product);
+const OWN_TRAITS = {
+  priceOf: ownPrice,
+  brandOf: (product) => product.brandId,
+  isEco: (product) => product.eco,
+  isInStock: (product) => !isOutOfStock(product),
+};
 
 function bandOf(price) {
   let index = PRICE_BANDS.length - 1;
@@ -46,9 +50,10 @@ export function sortProducts(products, sort, priceOf = ownPrice) {
 /**
  * The products that pass `filters` (`brandId`, `minPricePaise`, `maxPricePaise`, and true for any
  * flag), with the count that each choice would give alongside the other filters in force. `flags`
- * adds tests by name to `eco` and `inStock`.
+ * adds tests by name to `eco` and `inStock`, and `traits` replace ways of reading a product.
  */
-export function filterProducts(products, filters, { priceOf = ownPrice, flags = {} } = {}) {
+export function filterProducts(products, filters, { flags = {}, ...traits } = {}) {
+  const { priceOf, brandOf, isEco, isInStock } = { ...OWN_TRAITS, ...traits };
   const { brandId, minPricePaise = 0, maxPricePaise = Infinity } = filters;
   const flagged = Object.entries({ eco: isEco, inStock: isInStock, ...flags }).reduce(
     (kept, [name, test]) => (filters[name] ? kept.filter(test) : kept),
@@ -58,15 +63,15 @@ export function filterProducts(products, filters, { priceOf = ownPrice, flags = 
   const brands = new Map();
   const inBand = PRICE_BANDS.map(() => 0);
   let [eco, inStock] = [0, 0];
-  // One pass, since fetching a product from memory costs more than anything done with it.
   for (const product of flagged) {
     const price = priceOf(product);
-    const brandFits = !brandId || product.brandId === brandId;
+    const brand = brandOf(product);
+    const brandFits = !brandId || brand === brandId;
     if (brandFits) inBand[bandOf(price)]++;
     if (price < minPricePaise || price > maxPricePaise) continue;
-    const ofBrand = brands.get(product.brandId);
+    const ofBrand = brands.get(brand);
     if (ofBrand) ofBrand.count++;
-    else brands.set(product.brandId, { count: 1 });
+    else brands.set(brand, { count: 1 });
     if (!brandFits) continue;
     items.push(product);
     if (isEco(product)) eco++;

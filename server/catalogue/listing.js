@@ -17,9 +17,16 @@ function narrowed({ categories, sections }, products, { categoryId, sectionId, s
   return sortProducts(kept, sort);
 }
 
+const pageOf = ({ items, counts }, query) => ({ ...pageOfArray(items, query), counts });
+
 /** Here the brand is a filter, so that the other brands keep their counts. */
-const searched = async ({ catalogue, search }, query) =>
-  filterProducts(narrowed(catalogue, await search.find(query.q), query), query);
+const searched = ({ catalogue, search }, query) =>
+  search.find(query.q, ({ slots, productAt, traits }) => {
+    if (query.categoryId || query.sectionId || query.sort)
+      return pageOf(filterProducts(narrowed(catalogue, slots.map(productAt), query), query), query);
+    const list = pageOf(filterProducts(slots, query, traits), query);
+    return { ...list, items: list.items.map(productAt) };
+  });
 
 function browsed(catalogue, products, query) {
   const shown = products.filter(
@@ -58,12 +65,10 @@ function ofShelf(catalogue, { cursor, limit, ...query }) {
   return lists.memo(JSON.stringify(query), { context: query });
 }
 
-export async function listProducts(shop, query) {
-  const { items, counts } = query.q
-    ? await searched(shop, query)
-    : (query.sectionId ? ofSection : ofShelf)(shop.catalogue, query);
-  return { ...pageOfArray(items, query), counts };
-}
+export const listProducts = (shop, query) =>
+  query.q
+    ? searched(shop, query)
+    : pageOf((query.sectionId ? ofSection : ofShelf)(shop.catalogue, query), query);
 
 const byName = (a, b) => a.name.localeCompare(b.name, 'en');
 

@@ -5,6 +5,7 @@ import { createProductIndex } from './product-index.js';
 import { createQueryReader } from './query.js';
 import { createRanker } from './ranking.js';
 import { TRADE_WORD_SPELLINGS } from './trade-words.js';
+import { traitsOf } from './traits.js';
 import { createVocabulary } from './vocabulary.js';
 import { loadWordVectors } from './word-vectors.js';
 import { bareSku } from './words.js';
@@ -57,13 +58,13 @@ export function createSearch(catalogue) {
   });
   updating = update();
 
-  const inSlots = (slots = []) => slots.map((slot) => productIndex.products[slot]).filter(Boolean);
+  const productAt = (slot) => productIndex.products[slot];
 
   /** A SKU in any case and punctuation, the one written as typed first. */
   function withSku(query) {
-    const isAsTyped = (product) => product.sku.toLowerCase() === query.trim().toLowerCase();
-    const products = inSlots(productIndex.bySku.get(bareSku(query)));
-    return products.sort((a, b) => isAsTyped(b) - isAsTyped(a));
+    const isAsTyped = (slot) => productAt(slot).sku.toLowerCase() === query.trim().toLowerCase();
+    const slots = productIndex.bySku.get(bareSku(query)) ?? [];
+    return slots.filter(productAt).sort((a, b) => isAsTyped(b) - isAsTyped(a));
   }
 
   function withSkuStarting(query) {
@@ -71,19 +72,26 @@ export function createSearch(catalogue) {
     if (prefix.length < SHORTEST_SKU_PREFIX || !/^\S*[\d-]\S*$/.test(query.trim())) return [];
     const slots = [];
     productIndex.bySku.forEach((own, key) => key.startsWith(prefix) && slots.push(...own));
-    return inSlots(slots);
+    return slots.filter(productAt);
+  }
+
+  function slotsFor(query, { isInStock }) {
+    const exact = withSku(query);
+    const allowPartial = exact.length === 0;
+    const ranked = rank(read(query), productIndex, categoryIndex, { allowPartial, isInStock });
+    if (exact.length) return [...new Set([...exact, ...ranked])];
+    return ranked.length ? ranked : withSkuStarting(query);
   }
 
   return {
-    /** The listed products that answer `query`, best first. Every edit made so far is included. */
-    async find(query) {
+    /**
+     * Gives `use({ slots, productAt, traits })` for the listed products that answer `query`, best
+     * first. Every edit made so far is included, and the slots hold only until `use` returns.
+     */
+    async find(query, use) {
       while (updating) await updating;
-      const exact = withSku(query);
-      const ranked = rank(read(query), productIndex, categoryIndex, {
-        allowPartial: exact.length === 0,
-      });
-      if (exact.length) return [...new Set([...exact, ...ranked])];
-      return ranked.length ? ranked : withSkuStarting(query);
+      const traits = catalogue.stockView('traits', () => traitsOf(productIndex.products));
+      return use({ slots: slotsFor(query, traits), productAt, traits });
     },
   };
 }

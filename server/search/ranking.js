@@ -143,7 +143,7 @@ function worthShowing(found, { headScores, otherScores }) {
 }
 
 /** Best first, by counting: a comparison sort of a large result would be most of the request. */
-function inOrder(slots, tally, { products, nameLengths }) {
+function inOrder(slots, tally, { nameLengths }, isInStock) {
   const { headScores, otherScores, purposeScores, steps } = tally;
   let top = 0;
   for (let at = 0; at < slots.length; at++) {
@@ -153,7 +153,7 @@ function inOrder(slots, tally, { products, nameLengths }) {
       otherScores[slot] +
       purposeScores[slot] * WEIGHT.purpose +
       nameLengths[slot] * WEIGHT.eachWordOfName +
-      Math.min(1, products[slot].stock) * WEIGHT.inStock;
+      (isInStock(slot) ? WEIGHT.inStock : 0);
     steps[at] = Math.max(0, score * SCORE_STEPS + 0.5);
     top = Math.max(top, steps[at]);
   }
@@ -161,8 +161,7 @@ function inOrder(slots, tally, { products, nameLengths }) {
   for (let at = 0; at < slots.length; at++) places[top - steps[at] + 1]++;
   for (let step = 1; step <= top; step++) places[step] += places[step - 1];
   const ordered = new Array(slots.length);
-  for (let at = 0; at < slots.length; at++)
-    ordered[places[top - steps[at]]++] = products[slots[at]];
+  for (let at = 0; at < slots.length; at++) ordered[places[top - steps[at]]++] = slots[at];
   return ordered;
 }
 
@@ -176,8 +175,8 @@ export function createRanker() {
     tally.count = 0;
   }
 
-  /** The words before a purpose choose the products; the purpose only orders them. */
-  return function rank(parts, productIndex, categoryIndex, { allowPartial }) {
+  /** Gives slots. The words before a purpose choose the products; the purpose only orders them. */
+  return function rank(parts, productIndex, categoryIndex, { allowPartial, isInStock }) {
     if (!parts.length) return [];
     const { products } = productIndex;
     const words = parts.map((part, at) => {
@@ -196,6 +195,6 @@ export function createRanker() {
     const subject = bitsOf(parts, (part) => !part.isPurpose);
     let found = withAllWords(tally, candidates, products, subject);
     if (!found.length && allowPartial) found = nextBest(tally, products, parts, subject);
-    return inOrder(worthShowing(found, tally), tally, productIndex);
+    return inOrder(worthShowing(found, tally), tally, productIndex, isInStock);
   };
 }

@@ -59,6 +59,31 @@ test('a list that was just read shows the next sale, sell-out and edit', async (
   assert.deepEqual((await list()).items, [repriced]);
 });
 
+test('a search counts and filters alike, sorted or not, and follows a sell-out', async () => {
+  const { id: brandId } = await staff.post('/staff/brands', { name: 'Searched' });
+  const scarce = await addProduct({ name: 'Quillon Pen', stock: 20, brandId });
+  await addProduct({ name: 'Quillon Eco Pen', unitPricePaise: 5_00, eco: true });
+  async function totals() {
+    const found = [];
+    for (const filter of [
+      '',
+      'eco=true',
+      'inStock=true',
+      `brandId=${brandId}`,
+      'minPricePaise=600',
+    ]) {
+      const plain = await buyer.get(`/products?q=quillon&${filter}`);
+      const sorted = await buyer.get(`/products?q=quillon&${filter}&sort=price`);
+      assert.deepEqual([plain.total, plain.counts], [sorted.total, sorted.counts], filter);
+      found.push(plain.total);
+    }
+    return found;
+  }
+  assert.deepEqual(await totals(), [2, 1, 2, 1, 1]);
+  await buyer.order([[scarce, 20]], { paymentMethod: 'credit' });
+  assert.deepEqual(await totals(), [2, 1, 1, 1, 1]);
+});
+
 test('a long list is compressed for a caller who accepts that', async () => {
   const { id: brandId } = await staff.post('/staff/brands', { name: 'Long' });
   await times(20, () => addProduct({ brandId, description: 'Smooth ink. '.repeat(150) }));
