@@ -1,7 +1,7 @@
 import { createHash } from 'node:crypto';
 import { LRUCache } from 'lru-cache';
 
-const keyOf = (input) => createHash('sha256').update(JSON.stringify(input)).digest('base64');
+export const keyOf = (input) => createHash('sha256').update(JSON.stringify(input)).digest('base64');
 
 /**
  * Remembers slow results by all that they were made from, so none can go stale, whichever process
@@ -15,6 +15,6 @@ export function rememberByInput(limits) {
   });
   return {
     get: (input, make) => results.fetch(keyOf(input), { context: make }),
-    peek: (input) => results.peek(keyOf(input)),
+    peek: (key) => results.peek(key),
   };
 }

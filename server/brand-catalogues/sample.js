@@ -1,7 +1,7 @@
 // A sample catalogue has no stored file: it is drawn from the brand's products as they are now.
 import { planCatalogue } from '../sample/catalogue-pdf-plan.js';
 import { runInWorker } from '../workers.js';
-import { rememberByInput } from './derived.js';
+import { keyOf, rememberByInput } from './derived.js';
 
 const DRAWING = new URL('../sample/catalogue-pdf.js', import.meta.url);
 
@@ -21,16 +21,17 @@ const printedIn = ({ catalogue, settings }, { brandId, title, edition, createdAt
     .map(({ stock, updatedAt, ...product }) => product),
 });
 
-/** `{ pageCount, sizeBytes, pages }` without drawing anything, so the size is null until it is drawn. */
-export function sampleContents(shop, record) {
-  const printed = printedIn(shop, record);
+function planOf(printed) {
   const { pageCount, pages } = planCatalogue(printed.categories, printed.products);
   const placed = pages.flatMap(({ number, products }) => products.map(({ id }) => [id, [number]]));
-  return {
-    pageCount,
-    sizeBytes: drawn.peek(printed)?.length ?? null,
-    pages: Object.fromEntries(placed),
-  };
+  return { key: keyOf(printed), pageCount, pages: Object.fromEntries(placed) };
+}
+
+/** `{ pageCount, sizeBytes, pages }` without drawing anything, so the size is null until it is drawn. */
+export function sampleContents(shop, record) {
+  const name = `plan ${JSON.stringify([record.id, record.title, record.edition])}`;
+  const { key, ...plan } = shop.catalogue.view(name, () => planOf(printedIn(shop, record)));
+  return { ...plan, sizeBytes: drawn.peek(key)?.length ?? null };
 }
 
 export function samplePdf(shop, record) {
