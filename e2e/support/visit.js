@@ -47,8 +47,11 @@ export async function visit(browser, url, { as, link = '', viewport = PHONE, ...
   const context = await browser.newContext({ viewport, ...options });
   context.setDefaultTimeout(20_000);
   if (as) await plantSession(context, url, as);
+  return openTab(context, url, link, []);
+}
+
+async function openTab(context, url, link, errors) {
   const page = await context.newPage();
-  const errors = [];
   page.on('pageerror', (error) => errors.push(error.stack));
   page.on('console', (message) => {
     if (message.type() === 'error' && !EXPECTED_ERRORS.test(message.text()))
@@ -64,6 +67,8 @@ export async function visit(browser, url, { as, link = '', viewport = PHONE, ...
     context,
     errors,
     goto,
+    /** Opens a link in another tab of the same profile. */
+    openTab: (to) => openTab(context, url, to, errors),
     /** Types a quantity into a product's stepper and commits it. */
     async setQty(product, qty) {
       const input = finders.field(`Quantity of ${product.name}`).first();

@@ -3,6 +3,8 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 /** Keys that start with this hold only what can be fetched again. */
 export const CACHE_PREFIX = 'cache:';
 
+export const accountKey = ({ shop, user }, name) => `account:${shop.id}:${user.id}:${name}`;
+
 /** The value kept under `key`, or null if there is none that can be read. */
 export async function load(key) {
   try {
@@ -11,6 +13,20 @@ export async function load(key) {
     return null;
   }
 }
+
+/** The keys that start with `prefix`. Null, if the device will not list them. */
+export const keysStarting = (prefix) =>
+  AsyncStorage.getAllKeys().then(
+    (keys) => keys.filter((key) => key.startsWith(prefix)),
+    () => null,
+  );
+
+/** Resolves to whether the keys were removed. */
+export const remove = (keys) =>
+  AsyncStorage.multiRemove(keys).then(
+    () => true,
+    () => false,
+  );
 
 /** Removes what is cached, but for the keys in `keep`. */
 export async function clearCache(keep = new Set()) {

@@ -6,6 +6,7 @@ import { selectCart } from './cartSelectors';
 import { catalogueChanged } from './catalogue';
 import { refreshSections } from './sections';
 import { singleFlight } from './singleFlight';
+import { joinOtherTabs } from './storedEdits';
 import { showToast } from './toast';
 
 /** Calls /cart for the chosen address, falling back to the billing one if that has been deleted. */
@@ -112,6 +113,7 @@ async function readCart(dispatch, getState) {
  * are read afresh, so that the cart on screen is the server's.
  */
 export const flushCart = singleFlight(async (dispatch, getState) => {
+  await dispatch(joinOtherTabs());
   let result = await sendQueue(dispatch, getState);
   if (!result.error && !(result.data && agrees(getState(), result.data)))
     result = await readCart(dispatch, getState);

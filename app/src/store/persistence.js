@@ -1,25 +1,17 @@
 // What outlives the app: the session, and for each account its cart, offers and preferences.
 import { readCatalogue } from '../services/catalogueCache';
 import { clockSnapshot, restoreClock } from '../services/clock';
-import { load, save } from '../services/storage';
+import { accountKey, load, save } from '../services/storage';
 import { cartUpdated } from './cart';
 import { marketOf, replay } from './cartQueue';
 import { catalogueRestored } from './catalogue';
 import { preferencesSet } from './preferences';
 import { sectionsReceived } from './sections';
 import { sessionRestored } from './session';
+import { loadEdits, storeEdits } from './storedEdits';
 import { showToast } from './toast';
 
-export const accountKey = ({ shop, user }, name) => `account:${shop.id}:${user.id}:${name}`;
-
-const queuedProducts = ({ queue, products }) =>
-  Object.fromEntries(
-    queue
-      .flatMap((edit) => edit.lines ?? [])
-      .map(({ productId }) => [productId, products[productId]]),
-  );
-
-// The queue is kept apart from the saved cart, so that a tap writes only a few bytes.
+// The queue is kept apart from the saved cart, in storedEdits.js, so that a tap writes only its edit.
 const ACCOUNT_RECORDS = {
   cart: {
     watch: ({ cart }) => [cart.saved, cart.addressId],
@@ -32,10 +24,6 @@ const ACCOUNT_RECORDS = {
       deliveryState,
     }),
   },
-  edits: {
-    watch: ({ cart }) => [cart.queue],
-    value: ({ cart }) => ({ queue: cart.queue, products: queuedProducts(cart) }),
-  },
   sections: { watch: ({ sections }) => [sections.items], value: ({ sections }) => sections.items },
   preferences: {
     watch: ({ preferences }) => [preferences],
@@ -45,14 +33,15 @@ const ACCOUNT_RECORDS = {
 
 /** Reads an account's records, and resolves to a thunk that puts them in the store. */
 export async function loadAccount(session) {
-  const [cart, edits, sections, preferences] = await Promise.all(
-    Object.keys(ACCOUNT_RECORDS).map((name) => load(accountKey(session, name))),
-  );
+  const [edits, cart, sections, preferences] = await Promise.all([
+    loadEdits(session),
+    ...Object.keys(ACCOUNT_RECORDS).map((name) => load(accountKey(session, name))),
+  ]);
   return (dispatch, getState) => {
     if (sections) dispatch(sectionsReceived(sections));
     if (preferences) dispatch(preferencesSet(preferences));
-    const products = { ...cart?.products, ...edits?.products };
-    const queue = edits?.queue ?? [];
+    const products = { ...cart?.products, ...edits.products };
+    const { queue } = edits;
     const items = replay(cart?.saved ?? [], queue, marketOf(getState(), products));
     dispatch(cartUpdated({ ...cart, products, queue, items }));
   };
@@ -75,17 +64,20 @@ export function persist(store) {
   let before = store.getState();
   let warned = false;
   async function keep(key, value) {
-    if ((await save(key, value)) || warned) return;
+    const kept = await save(key, value);
+    if (kept || warned) return kept;
     warned = true;
     store.dispatch(
       showToast("This device's storage is full. Changes made offline may be lost.", 'danger'),
     );
+    return false;
   }
   return store.subscribe(() => {
     const [previous, state] = [before, store.getState()];
     before = state;
     if (state.session !== previous.session) keep('session', state.session);
     if (!state.session.token || !previous.session.token) return;
+    if (state.cart.queue !== previous.cart.queue) storeEdits(state, previous.cart.queue, keep);
     for (const [name, { watch, value }] of Object.entries(ACCOUNT_RECORDS)) {
       const old = watch(previous);
       if (watch(state).some((part, index) => part !== old[index]))

@@ -2,13 +2,12 @@
 // is certain. One key serves one version of the cart: a retry finds the same order, a new cart never.
 import { nanoid } from '@reduxjs/toolkit';
 import { isPassing, request } from '../services/api';
-import { load, save } from '../services/storage';
+import { accountKey, load, save } from '../services/storage';
 import { refreshAccount } from './account';
 import { cartUpdated } from './cart';
 import { selectCartSaved, selectCartVersion } from './cartSelectors';
 import { flushCart } from './cartSync';
 import { checkoutUpdated, selectCheckout } from './checkout';
-import { accountKey } from './persistence';
 import { serverApi } from './serverApi';
 import { selectSignedIn } from './session';
 import { singleFlight } from './singleFlight';
