@@ -18,7 +18,7 @@ const products = await Promise.all(
     shop.addProduct({ name: `Pen ${index}`, brandId: brand.id }),
   ),
 );
-const [pen, otherPen] = products;
+const [pen, otherPen, claimedPen] = products;
 const section = await shop.staff.post('/staff/offer-sections', {
   kind: 'one_rupee',
   title: 'Rupee week',
@@ -37,7 +37,10 @@ await staff.advanceTo(await buyer.order([[pen, 20]]), 'shipped');
 const refunded = await staff.advanceTo(await buyer.order([[pen, 20]]), 'confirmed');
 await shop.staff.post(`/staff/orders/${refunded.id}/cancel`, { reason: 'Out of stock' });
 const order = await buyer.order([[pen, 20]]);
-await buyer.fill([[otherPen, 10]]);
+await buyer.fill([
+  [otherPen, 10],
+  [claimedPen, claimedPen.packSize],
+]);
 
 const PARAMS = {
   productId: pen.id,
@@ -63,7 +66,7 @@ const BUYER_SCREENS = {
   'brands/:brandId/catalogues/:catalogueId': 'Page 1',
   'brands/:brandId/catalogues/:catalogueId/pages/:page': 'Pen 0',
   'search?q=pen': 'Pen 0',
-  'one-rupee': 'Pen 2',
+  'one-rupee': 'Tap to give back',
   'one-rupee/top-up': 'Pen 0',
   'cart/review': 'Pen 1',
   'cart/paste': 'SKU',

@@ -207,7 +207,7 @@ test('a one-rupee claim is felt, and reaches the shop at ₹1 a piece', async ()
     expect((await buyer.get('/cart')).lines).toMatchObject([{ qty: 10, unitPricePaise: 100 }]),
   );
 
-  await tap('Give back Rupee Pen');
+  await tap('In your cart. Tap to give back Rupee Pen');
   await see('Nothing claimed yet');
   expect(impactAsync.mock.calls).toEqual([['light']]);
 });

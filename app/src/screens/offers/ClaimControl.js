@@ -46,7 +46,6 @@ export function ClaimControl({ product, claim: { state, packs, limit, mixed }, l
 
   const take = () => line.setQty((packs + 1) * product.packSize) && haptics.success();
   const giveBack = () => line.setQty((packs - 1) * product.packSize) && haptics.tap();
-  const giveBackLabel = `Give back ${product.name}`;
   // One button serves both states, so that the keyboard's focus stays on it.
   if (state === 'open') {
     return (
@@ -63,7 +62,11 @@ export function ClaimControl({ product, claim: { state, packs, limit, mixed }, l
   }
   if (limit === 1 && packs === 1) {
     return (
-      <Touchable label={giveBackLabel} onPress={giveBack} style={[styles.control, styles.held]}>
+      <Touchable
+        label={`In your cart. Tap to give back ${product.name}`}
+        onPress={giveBack}
+        style={[styles.control, styles.held]}
+      >
         <Icon name="checkmark-circle" tone="rupee" />
         <Held title="In your cart" detail="Tap to give back" />
       </Touchable>
@@ -71,7 +74,12 @@ export function ClaimControl({ product, claim: { state, packs, limit, mixed }, l
   }
   return (
     <View style={[styles.control, styles.held, styles.several]}>
-      <IconButton icon="remove" tone="rupee" label={giveBackLabel} onPress={giveBack} />
+      <IconButton
+        icon="remove"
+        tone="rupee"
+        label={`Give back ${product.name}`}
+        onPress={giveBack}
+      />
       <Held title={`${formatCount(packs)} of ${formatCount(limit)}`} detail="In your cart" />
       <IconButton
         icon="add"
