@@ -82,7 +82,7 @@ test('one tap claims a pack and another gives it back', async () => {
   await cardOf(app, pen).see('In your cart');
   await app.see('You save ₹75');
   await app.see('Add ₹990 to reach the ₹1,000 minimum');
-  await app.button('Give back Glide Pen').click();
+  await app.button('In your cart. Tap to give back Glide Pen').click();
   await app.see('Nothing claimed yet');
   await app.button('Claim Glide Pen').waitFor();
 });
@@ -143,7 +143,7 @@ test('giving back leaves a larger quantity in the cart alone', async () => {
   ]);
   const app = await openSection(buyer);
   await cardOf(app, bulk).see('10 at ₹1 + 40 at ₹8.50');
-  assert.equal(await app.button('Give back Bulk Pen').count(), 0);
+  assert.equal(await app.button(/give back Bulk Pen/i).count(), 0);
   await app.screenshot('one-rupee-mixed');
   await app.button('Give all back').click();
   await app.button('Claim Lone Pen').waitFor();
@@ -292,7 +292,25 @@ test('the ₹1 mark follows the product', async () => {
   await cardOf(app, pen)
     .role('link', /Zephyr Pen/)
     .click();
-  await app.see('The offer covers 1 pack (10 pcs)');
+  await app.see(
+    'The offer covers 1 pack (10 pcs). 5 packs (50 pcs) are priced 10 at ₹1 + 40 at ₹8.50.',
+  );
+});
+
+test("a product's page tells when a second offer takes what the first leaves", async () => {
+  const pen = await addRupeePen(shop, 'Twice Pen');
+  await shop.addSection([pen]);
+  await shop.addSection([pen], {
+    kind: 'daily',
+    maxQtyPerOrder: 2,
+    offerPricePaise: { [pen.id]: 6_00 },
+  });
+  const app = await openApp({ as: await shop.addBuyer(), link: `products/${pen.id}` });
+  await app.see(
+    'The offer covers 1 pack (10 pcs). 2 packs (20 pcs) are priced 10 at ₹1 + 10 at ₹6.',
+  );
+  await app.setQty(pen, 50);
+  await app.see('5 packs (50 pcs) are priced 10 at ₹1 + 20 at ₹6 + 20 at ₹8.50.');
 });
 
 test('check 8: a daily offer that ends in the cart reverts, with a notice', async () => {

@@ -2,8 +2,9 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { formatRupees } from '#rules/money.js';
+import { priceParts } from '#rules/offers.js';
 import { minimumQty, priceWithGst, slabFor, stockLevel } from '#rules/products.js';
-import { formatQty, formatUnits, stepUp } from '#rules/quantities.js';
+import { formatParts, formatQty, formatUnits, stepUp } from '#rules/quantities.js';
 import { InCatalogues } from '../../components/brand/InCatalogues';
 import { LastTime } from '../../components/brand/LastTime';
 import { MoreFromBrand } from '../../components/brand/MoreFromBrand';
@@ -29,8 +30,17 @@ import { AddToCart } from './AddToCart';
 import { PriceSlabs } from './PriceSlabs';
 import { ProductPictures } from './ProductPictures';
 
-function Overview({ product, offers, slab, brand, onRepeated }) {
+/** A capped offer's limit, and the prices of `qty`, or of the least quantity that passes the limit. */
+function describeCap(product, offers, offer, qty) {
+  const covered = offer.maxPacks * product.packSize;
+  const beyond = Math.max(qty, covered + product.packSize, minimumQty(product));
+  const prices = formatParts(priceParts(product, beyond, offers));
+  return `The offer covers ${formatQty(product, covered)}. ${formatQty(product, beyond)} are priced ${prices}.`;
+}
+
+function Overview({ product, offers, qty, brand, onRepeated }) {
   const go = useGo();
+  const slab = slabFor(product, qty);
   const offer = shownOffer(product, offers, slab);
   const withGst = priceWithGst(shownPrice(product, offers, slab), product.gstRatePct);
   return (
@@ -53,7 +63,7 @@ function Overview({ product, offers, slab, brand, onRepeated }) {
         <Notice
           tone={offerTone(offer.kind)}
           icon="pricetag"
-          message={`The offer covers ${formatQty(product, offer.maxPacks * product.packSize)}. More are charged at the usual price.`}
+          message={describeCap(product, offers, offer, qty)}
         />
       )}
       <LastTime product={product} onRepeated={onRepeated} />
@@ -108,7 +118,7 @@ function ProductDetail({ product }) {
         <Overview
           product={product}
           offers={offers}
-          slab={slabFor(product, qty)}
+          qty={qty}
           brand={brand}
           onRepeated={() => setChosenQty(null)}
         />

@@ -58,7 +58,7 @@ export function DraftTerms({ form, draft, saved }) {
           name="maxQtyPerOrder"
           label="Packs per order"
           placeholder={draft.kind === 'one_rupee' ? '1' : 'No limit'}
-          hint="Any more in the order pay the usual price."
+          hint="Any more in the order pay the usual price, or another offer's."
         />
         <FormSwitch
           form={form}
