@@ -1,4 +1,5 @@
 import { apportion, share, sumOf } from './money.js';
+import { stateTaxName } from './states.js';
 
 export const GST_RATES = [0, 5, 12, 18, 28];
 const DELIVERY_PAISE = 150_00;
@@ -9,6 +10,15 @@ function splitTax(amountPaise, gstRatePct, base, sameState) {
   const igstPaise = sameState ? 0 : share(amountPaise, gstRatePct, base);
   return { cgstPaise: half, sgstPaise: half, igstPaise };
 }
+
+/** The taxes on a bill, each with its name, the field of its amount and its part of the GST rate. */
+export const taxHeads = (sameState, sellerState) =>
+  sameState
+    ? [
+        { name: 'CGST', field: 'cgstPaise', part: 0.5 },
+        { name: stateTaxName(sellerState), field: 'sgstPaise', part: 0.5 },
+      ]
+    : [{ name: 'IGST', field: 'igstPaise', part: 1 }];
 
 export const taxOf = (amounts) => amounts.cgstPaise + amounts.sgstPaise + amounts.igstPaise;
 

@@ -1,7 +1,6 @@
-import { taxOf } from '#rules/gst.js';
+import { taxHeads, taxOf } from '#rules/gst.js';
 import { formatAmount, formatCount } from '#rules/money.js';
 import { formatPacks } from '#rules/quantities.js';
-import { stateTaxName } from '#rules/states.js';
 import { COLORS } from '../pdf/theme.js';
 
 const OFFER_NAMES = { one_rupee: '₹1 offer', daily: 'Daily offer', seasonal: 'Sale offer' };
@@ -9,14 +8,7 @@ const OFFER_NAMES = { one_rupee: '₹1 offer', daily: 'Daily offer', seasonal: '
 const note = (text) => ({ text, size: 7, color: COLORS.muted });
 const figures = (head) => ({ head, align: 'right' });
 
-/** The taxes on this invoice, each with the field of its amount and its part of the GST rate. */
-export const taxesOf = ({ sameState, seller }) =>
-  sameState
-    ? [
-        { name: 'CGST', field: 'cgstPaise', part: 0.5 },
-        { name: stateTaxName(seller.state), field: 'sgstPaise', part: 0.5 },
-      ]
-    : [{ name: 'IGST', field: 'igstPaise', part: 1 }];
+export const taxesOf = ({ sameState, seller }) => taxHeads(sameState, seller.state);
 
 function description({ name, sku, offerKind }) {
   const offer = OFFER_NAMES[offerKind];

@@ -1,9 +1,8 @@
 import { Fragment } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
-import { taxByRate, taxOfAll } from '#rules/gst.js';
+import { taxByRate, taxHeads, taxOfAll } from '#rules/gst.js';
 import { formatRupees } from '#rules/money.js';
-import { stateTaxName } from '#rules/states.js';
 import { selectShop } from '../../store/session';
 import { space } from '../../styles/theme';
 import { Divider, ValueRow } from '../Rows';
@@ -19,11 +18,7 @@ const Detail = ({ children }) => (
 export function BillSummary({ bill }) {
   const { sellerState } = useSelector(selectShop);
   const rates = taxByRate(bill.lines).filter(({ gstRatePct }) => gstRatePct > 0);
-  const taxes = [
-    { name: 'CGST', field: 'cgstPaise', part: 0.5 },
-    { name: stateTaxName(sellerState), field: 'sgstPaise', part: 0.5 },
-    { name: 'IGST', field: 'igstPaise', part: 1 },
-  ].filter(({ field }) => bill[field] > 0);
+  const taxes = taxHeads(bill.igstPaise === 0, sellerState).filter(({ field }) => bill[field] > 0);
   const deliveryTaxPaise = taxOfAll(bill.deliveryTax);
   return (
     <View testID="bill" style={styles.bill}>
