@@ -31,6 +31,25 @@ test('on a phone, arrows show that the tabs run on, and lead to the rest', async
   await app.button('More tabs').waitFor({ state: 'hidden' });
 });
 
+test('arrows lead to the pills that do not fit', async () => {
+  const app = await openApp({ as: shop.staff, link: 'staff' });
+  const edgeOf = async (name) => {
+    const { x, width } = await app.button(name).boundingBox();
+    return x + width;
+  };
+  await app.button('More choices').waitFor();
+  assert.ok((await edgeOf(/^Cancelled/)) > PHONE.width);
+  assert.equal(await app.button('Earlier choices').count(), 0);
+  // Here one tap goes the whole way.
+  const narrow = 560;
+  await app.page.setViewportSize({ ...PHONE, width: narrow });
+  await app.button('More choices').click();
+  await app.button('More choices').waitFor({ state: 'hidden' });
+  assert.ok((await edgeOf(/^Cancelled/)) <= narrow + 4);
+  await app.button('Earlier choices').click();
+  await app.button('Earlier choices').waitFor({ state: 'hidden' });
+});
+
 test('a pincode is switched off, and stays listed', async () => {
   const app = await switchOffPincode(openApp, shop, '110002');
   assert.equal((await pincode('110002')).active, false);

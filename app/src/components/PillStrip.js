@@ -1,9 +1,10 @@
 import { useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useRevealSelected } from '../hooks/useRevealSelected';
 import { layout, space } from '../styles/theme';
 import { IconButton } from './Button';
 import { Pill } from './Pill';
+import { ScrollStrip } from './ScrollStrip';
 import { SearchBox } from './SearchBox';
 
 /**
@@ -29,11 +30,9 @@ export function PillStrip({ pills, selectedKey, onSelect, search, right }) {
           {search && (
             <IconButton icon="search" label={search.label} filled onPress={() => setOpened(true)} />
           )}
-          <ScrollView
-            ref={strip}
-            horizontal
-            showsHorizontalScrollIndicator={false}
-            keyboardShouldPersistTaps="handled"
+          <ScrollStrip
+            strip={strip}
+            noun="choices"
             style={layout.fill}
             contentContainerStyle={layout.row}
           >
@@ -46,7 +45,7 @@ export function PillStrip({ pills, selectedKey, onSelect, search, right }) {
                 onLayout={onLayoutOf(key)}
               />
             ))}
-          </ScrollView>
+          </ScrollStrip>
         </>
       )}
       {right}

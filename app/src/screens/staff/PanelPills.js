@@ -3,7 +3,7 @@ import { PillStrip } from '../../components/PillStrip';
 import { useLayout } from '../../hooks/useLayout';
 import { layout, size } from '../../styles/theme';
 
-/** A PillStrip that starts over the column of its list. Pills may run past it, since a mouse cannot swipe. */
+/** A PillStrip that starts over the column of its list. Pills may run past it, so that more are in sight. */
 export function PanelPills(props) {
   const margin = Math.max(0, (useLayout().width - size.column) / 2);
   return (
