@@ -5,10 +5,10 @@ import { Icon } from './Icon';
 import { Heading, Text } from './Text';
 
 /** Grey rows that stand where a list or page is about to be. */
-export function Skeleton({ rows = 5 }) {
+export function Skeleton() {
   return (
     <View role="progressbar" aria-label="Loading" style={[layout.column, styles.skeleton]}>
-      {Array.from({ length: rows }, (_, index) => (
+      {Array.from({ length: 5 }, (_, index) => (
         <View key={index} style={[layout.card, styles.row]}>
           <View style={[styles.bone, styles.picture]} />
           <View style={[layout.fill, layout.stack]}>

@@ -99,20 +99,19 @@ async function writeWithinBudget(shopId, { revision, brands, categories, byBrand
     INDEX_KEY,
     JSON.stringify({ shopId, revision, brands, categories, keysByBrand, missingBrandIds }),
   );
-  return missingBrandIds;
 }
 
 /**
- * Keeps as many whole brands as fit, `firstBrandIds` before the rest. Resolves to those left out.
- * A device with less room than the budget gets half of it, until the next launch.
+ * Keeps as many whole brands as fit, `firstBrandIds` before the rest.
+ * A device with less room than the budget has it halved until it fits, for this launch.
  */
 export async function writeCatalogue(shopId, catalogue, firstBrandIds) {
   try {
-    return await writeWithinBudget(shopId, catalogue, firstBrandIds);
+    await writeWithinBudget(shopId, catalogue, firstBrandIds);
   } catch (error) {
     await clearCache();
     if (budgetChars / 2 < LEAST_BUDGET_CHARS) throw error;
     budgetChars /= 2;
-    return writeCatalogue(shopId, catalogue, firstBrandIds);
+    await writeCatalogue(shopId, catalogue, firstBrandIds);
   }
 }

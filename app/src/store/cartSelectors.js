@@ -15,8 +15,7 @@ export const selectProductOf = createSelector(
 export const selectDeliveryState = ({ cart, session }) =>
   cart.deliveryState ?? session.profile?.billingAddress.state ?? session.shop?.sellerState;
 
-export const selectSameState = (state) =>
-  selectDeliveryState(state) === state.session.shop?.sellerState;
+const selectSameState = (state) => selectDeliveryState(state) === state.session.shop?.sellerState;
 
 // An edit replaces only the item it names, so every other item keeps its price and is not redrawn.
 const entries = new WeakMap();

@@ -1,17 +1,15 @@
 import { request } from '../services/api';
 import { writeCatalogue } from '../services/catalogueCache';
 import { selectCartBrandIds } from './cartSelectors';
-import { catalogueChanged, catalogueFailed, catalogueStored } from './catalogue';
+import { catalogueChanged, catalogueFailed } from './catalogue';
 import { singleFlight } from './singleFlight';
 
-const storeCatalogue = singleFlight(async (dispatch, getState) => {
+const storeCatalogue = singleFlight(async (_dispatch, getState) => {
   const state = getState();
   if (state.catalogue.revision === null) return;
   const ownBrandIds = [...selectCartBrandIds(state), ...(state.preferences.ownBrandIds ?? [])];
-  const unstored = await writeCatalogue(state.session.shop.id, state.catalogue, ownBrandIds).catch(
-    () => [...state.catalogue.byBrand.keys()],
-  );
-  dispatch(catalogueStored(unstored));
+  // Without a cache, the next launch fetches the catalogue again.
+  await writeCatalogue(state.session.shop.id, state.catalogue, ownBrandIds).catch(() => {});
 });
 
 /** Fetches what changed since the last sync, or everything if part of the catalogue is missing. */

@@ -32,7 +32,7 @@ export const refreshSections = singleFlight(async (dispatch, getState) => {
   return result;
 });
 
-export const NO_OFFERS = [];
+const NO_OFFERS = [];
 
 const selectPhaseTime = (state) => state.sections.now;
 

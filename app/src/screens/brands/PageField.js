@@ -8,7 +8,7 @@ import { colors, layout, size, space } from '../../styles/theme';
 import { parseCount } from '../../utils/text';
 
 /** Takes a page number. A phone's number pad has no Enter key, so a button shows while typing. */
-export function PageField({ page, pageCount, onChoose, style }) {
+export function PageField({ page, pageCount, onChoose }) {
   const toast = useToast();
   const [typed, setTyped] = useState('');
   function choose() {
@@ -20,7 +20,7 @@ export function PageField({ page, pageCount, onChoose, style }) {
     } else toast(`Type a page number${pageCount ? ` from 1 to ${pageCount}` : ''}.`, 'danger');
   }
   return (
-    <View style={[layout.row, style]}>
+    <View style={layout.row}>
       <TextInput
         aria-label="Page number"
         value={typed}
