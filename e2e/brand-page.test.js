@@ -60,6 +60,15 @@ async function filterBy(app, ...choices) {
 const marked = (app, { name }) =>
   app.page.getByRole('button', { name, exact: true, pressed: true }).waitFor();
 
+test('a range is in SKU order, with numbers read as numbers', async () => {
+  const brand = await addBrand([
+    { name: 'Notebook, 72 Pages', sku: 'NB-9' },
+    { name: 'Notebook, 172 Pages', sku: 'nb-10' },
+    { name: 'Notebook, 120 Pages', sku: 'NB-11' },
+  ]);
+  await shows(await openBrand(brand), brand.products);
+});
+
 test('pills jump to a heading, which sticks, and they follow the scroll', async () => {
   const app = await openBrand(wide);
   await marked(app, leaves[0]);

@@ -10,16 +10,21 @@ export async function brandsIn(shop) {
     .map((leaf) => ({ ...leaf, parent: parents.get(leaf.parentId) }))
     .sort((a, b) => a.parent.sort - b.parent.sort || a.sort - b.sort);
 
-  /** Each of `range` is the fields of one product. */
+  /** Each of `range` is the fields of one product. Their SKUs follow that order unless given. */
   async function addBrand(range = [], fields = {}) {
     const brand = await shop.staff.post('/staff/brands', {
       name: `Maker ${randomUUID().slice(0, 8)}`,
       ...fields,
     });
     const products = [];
-    for (const product of range)
+    for (const [index, product] of range.entries())
       products.push(
-        await shop.addProduct({ brandId: brand.id, categoryId: leaves[0].id, ...product }),
+        await shop.addProduct({
+          brandId: brand.id,
+          categoryId: leaves[0].id,
+          sku: `ITEM-${index}`,
+          ...product,
+        }),
       );
     /** Uploads a PDF with this text on each page. */
     const upload = async (pages) =>

@@ -2,13 +2,12 @@
 import { createAction, createSelector } from '@reduxjs/toolkit';
 import { groupBy } from '../utils/groupBy';
 import { sameData } from '../utils/sameData';
-import { byName } from '../utils/text';
+import { byName, inSkuOrder } from '../utils/text';
 
 export const catalogueRestored = createAction('catalogue/restored');
 /** Any of `products`, `stock`, `brands` and `categories`; with `revision` once a sync is whole. */
 export const catalogueChanged = createAction('catalogue/changed');
 export const catalogueFailed = createAction('catalogue/failed');
-export const catalogueStored = createAction('catalogue/stored');
 export const catalogueDropped = createAction('catalogue/dropped');
 
 const EMPTY = {
@@ -19,9 +18,8 @@ const EMPTY = {
   byBrand: new Map(),
   brands: [],
   categories: [],
-  // Brands whose products are not in memory, and brands that did not fit in the device's storage.
+  // Brands whose products are not in memory, as they did not fit in the device's storage.
   missingBrandIds: [],
-  unstoredBrandIds: [],
 };
 
 function mergeRecords(records, changed = []) {
@@ -67,7 +65,7 @@ export function catalogueReducer(state = EMPTY, { type, payload }) {
       const byId = new Map();
       for (const range of payload.byBrand.values())
         for (const product of range) byId.set(product.id, product);
-      return { ...EMPTY, ...payload, byId, unstoredBrandIds: payload.missingBrandIds };
+      return { ...EMPTY, ...payload, byId };
     }
     case catalogueChanged.type:
       return {
@@ -83,10 +81,6 @@ export function catalogueReducer(state = EMPTY, { type, payload }) {
       };
     case catalogueFailed.type:
       return { ...state, error: payload };
-    case catalogueStored.type:
-      return sameData(state.unstoredBrandIds, payload)
-        ? state
-        : { ...state, unstoredBrandIds: payload };
     case catalogueDropped.type:
       return EMPTY;
     default:
@@ -103,11 +97,14 @@ const allCategories = (state) => state.catalogue.categories;
 export const selectCatalogueReady = (state) => state.catalogue.revision !== null;
 export const selectCatalogueError = (state) => state.catalogue.error;
 export const selectMissingBrandIds = (state) => state.catalogue.missingBrandIds;
-export const selectUnstoredBrandIds = (state) => state.catalogue.unstoredBrandIds;
 export const selectProductsById = (state) => state.catalogue.byId;
 export const selectProductsByBrand = (state) => state.catalogue.byBrand;
-export const selectProduct = (state, id) => state.catalogue.byId.get(id);
-export const selectBrandProducts = (state, id) => state.catalogue.byBrand.get(id) ?? NO_PRODUCTS;
+
+/** A brand's products on sale, by SKU as in its printed catalogue. */
+export const selectBrandProducts = createSelector(
+  [(state, id) => state.catalogue.byBrand.get(id) ?? NO_PRODUCTS],
+  inSkuOrder,
+);
 
 export const selectBrands = createSelector([allBrands], (brands) => onSale(brands).sort(byName));
 export const selectBrandsById = createSelector([allBrands], indexById);

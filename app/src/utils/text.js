@@ -13,6 +13,16 @@ export function byName(a, b) {
   return first < second ? -1 : 1;
 }
 
+/** A copy sorted by SKU, with numbers read as numbers: GP-9 comes before GP-10. */
+export const inSkuOrder = (products) =>
+  products
+    .map((product) => ({
+      product,
+      key: product.sku.toLowerCase().replace(/\d+/g, (digits) => digits.padStart(16, '0')),
+    }))
+    .sort((a, b) => (a.key < b.key ? -1 : Number(a.key > b.key)))
+    .map(({ product }) => product);
+
 /** The products whose name or SKU holds every word of `query`. "gp10" finds GP-10. */
 export function matchProducts(products, query) {
   const words = query.toLowerCase().split(/\s+/).filter(Boolean);
