@@ -96,6 +96,22 @@ test('a total that moved is refused and shown before it is charged', async () =>
   assert.equal((await placeOrder({ app, buyer })).totalPaise, 12980_00);
 });
 
+test('an offer lost during checkout holds the order until its line has been shown', async () => {
+  const gel = await shop.addProduct({ name: 'Gel Pen' });
+  const section = await shop.addSection([gel]);
+  const { app, buyer } = await checkOut([[gel, 20]]);
+  await app.see('1 × ₹1.00');
+  await shop.staff.post(`/staff/offer-sections/${section.id}/end`);
+  // Another choice of GSTIN has the cart priced again.
+  await app.role('radio', /^No GSTIN/).click();
+  await app.see('Prices have just moved on 1 line.');
+  await app.screenshot('checkout-price-moved');
+  assert.ok(await app.button('Place order').isDisabled());
+  await app.button('Show me').click();
+  await app.within(`order-line-${gel.id}`).see('The offer has ended or run out');
+  assert.equal((await placeOrder({ app, buyer })).subtotalPaise, 2000_00);
+});
+
 test('goods swapped on another device for the same total are not sent unseen', async () => {
   const marker = await shop.addProduct({ name: 'Marker' });
   const { app, buyer } = await checkOut([[pen, 100]]);

@@ -1,6 +1,6 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
-import { useDispatch, useSelector } from 'react-redux';
+import { useDispatch, useSelector, useStore } from 'react-redux';
 import { creditProblem } from '#rules/payments.js';
 import { haptics } from '../services/haptics';
 import { refreshAccount } from '../store/account';
@@ -19,6 +19,9 @@ import { countOf } from '../utils/text';
 import { useDelivery } from './useDelivery';
 import { useInvoiceGstin } from './useInvoiceGstin';
 
+/** Refusals after which the screen shows the goods. */
+const ABOUT_GOODS = ['price_changed', 'cart_changed', 'insufficient_stock'];
+
 function cartProblem({ violations }) {
   const lineCount = violations.filter(({ productId }) => productId).length;
   return lineCount > 0
@@ -29,6 +32,7 @@ function cartProblem({ violations }) {
 /** The buyer's choices at checkout, the `obstacle` to ordering if there is one, and `place`. */
 export function useCheckout(profile, addresses) {
   const dispatch = useDispatch();
+  const store = useStore();
   const cart = useSelector(selectCart);
   const cartVersion = useSelector(selectCartVersion);
   const cartSaved = useSelector(selectCartSaved);
@@ -40,6 +44,12 @@ export function useCheckout(profile, addresses) {
   const [paymentMethod, setPaymentMethod] = useState('online');
   const [refused, setRefused] = useState(null);
   const { gstin } = invoice;
+  // A price that moves while the buyer is here may be out of view, so it stops the order until shown.
+  const [seenNotices, setSeenNotices] = useState(cart.notices);
+  const markPricesSeen = () => setSeenNotices(selectCart(store.getState()).notices);
+  const moved = cart.notices.filter(
+    (notice) => !seenNotices.some((seen) => sameData(seen, notice)),
+  );
 
   useFocusEffect(
     useCallback(() => {
@@ -65,10 +75,13 @@ export function useCheckout(profile, addresses) {
     if (!error) return;
     haptics.warning();
     setRefused({ choices, error });
+    if (ABOUT_GOODS.includes(error.code)) markPricesSeen();
   }
 
   const noCredit = creditProblem(profile, cart.totalPaise)?.message;
   const cartObstacle = cartProblem(cart);
+  const pricesMoved = !cartObstacle && moved.length > 0;
+  const refusal = sameData(refused?.choices, choices) ? refused.error : null;
   return {
     cart,
     cartSaved,
@@ -80,10 +93,14 @@ export function useCheckout(profile, addresses) {
     setPaymentMethod,
     noCredit,
     place,
-    refusal: sameData(refused?.choices, choices) ? refused.error : null,
+    refusal,
+    goodsRefused: ABOUT_GOODS.includes(refusal?.code),
     cartObstacle,
+    pricesMoved,
+    markPricesSeen,
     obstacle:
       cartObstacle ??
+      (pricesMoved ? `Prices have just moved on ${countOf(moved.length, 'line')}.` : null) ??
       (address ? delivery.problem : 'Choose a delivery address.') ??
       invoice.problem ??
       (paymentMethod === 'credit' ? noCredit : null),

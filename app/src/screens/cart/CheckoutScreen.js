@@ -25,12 +25,13 @@ import { CheckoutGoods } from './CheckoutGoods';
 import { CheckoutGstin } from './CheckoutGstin';
 import { CheckoutPayment } from './CheckoutPayment';
 
-function PlaceOrderBar({ checkout }) {
+function PlaceOrderBar({ checkout, onShowGoods }) {
   const go = useGo();
   const online = useOnline();
   const { placing } = useSelector(selectCheckout);
-  const { cart, cartSaved, obstacle, cartObstacle, refusal } = checkout;
+  const { cart, cartSaved, obstacle, cartObstacle, pricesMoved, refusal } = checkout;
   const fixes = [
+    pricesMoved && { title: 'Show me', onPress: onShowGoods },
     cartObstacle && { title: 'Open the cart', onPress: () => go.tab('Cart') },
     refusal?.code === 'too_many_unpaid' && { title: 'See orders', onPress: () => go.tab('Orders') },
   ];
@@ -62,15 +63,17 @@ function PlaceOrderBar({ checkout }) {
 function CheckoutForm({ profile, addresses }) {
   const checkout = useCheckout(profile, addresses);
   const { placing } = useSelector(selectCheckout);
-  const { cart, invoice, deliveryState, refusal } = checkout;
+  const { cart, invoice, deliveryState, refusal, goodsRefused } = checkout;
   const page = useRef(null);
   const goodsTop = useRef(0);
-  const goodsMoved = ['price_changed', 'cart_changed', 'insufficient_stock'].includes(
-    refusal?.code,
-  );
+  const scrollToGoods = () => page.current.scrollTo({ y: goodsTop.current });
   useEffect(() => {
-    if (goodsMoved) page.current.scrollTo({ y: goodsTop.current });
-  }, [goodsMoved]);
+    if (goodsRefused) scrollToGoods();
+  }, [goodsRefused]);
+  function showGoods() {
+    scrollToGoods();
+    checkout.markPricesSeen();
+  }
   return (
     <>
       <LeaveGuard when={invoice.source === 'typed' && invoice.typed !== '' && !placing} />
@@ -102,7 +105,7 @@ function CheckoutForm({ profile, addresses }) {
           </Text>
         </Section>
       </Page>
-      <PlaceOrderBar checkout={checkout} />
+      <PlaceOrderBar checkout={checkout} onShowGoods={showGoods} />
     </>
   );
 }
