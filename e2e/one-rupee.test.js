@@ -119,6 +119,20 @@ test('"Claim all" takes what is open and leaves what is claimed, gone or cheaper
   assert.ok(await app.button('Nothing left to claim').isDisabled());
 });
 
+test('Home says when a buyer has had all that a section allows', async () => {
+  const pen = await addRupeePen(shop, 'Only Pen');
+  const section = await shop.addSection([pen], { maxQtyPerOrder: 3, maxPacksPerBuyer: 1 });
+  const buyer = await shop.addBuyer({ gstin: null });
+  await buyer.order([
+    [pen, 10],
+    [register, 2],
+  ]);
+  const app = await openApp({ as: buyer });
+  await app.within(`shelf-${section.id}`).see('Nothing is left here for you at the offer price');
+  await app.button(`See all of ${section.title}`).click();
+  await app.see('Each product is ₹1 a piece + GST, up to 1 pack per buyer.');
+});
+
 test('a cap of three packs is claimed one at a time, or all at once', async () => {
   const pen = await addRupeePen(shop, 'Triple Pen');
   await shop.addSection([pen], { maxQtyPerOrder: 3 });

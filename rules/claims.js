@@ -24,6 +24,7 @@ const hasHadShare = (section, productId) =>
  * when the product costs no more than ₹1 anyway. `packs` of at most `limit` are in the cart at ₹1.
  * `mixed` means that the cart also holds packs at another price, which giving back must not touch.
  * `allQty` is the quantity that takes every pack still open; with no limit, it takes one.
+ * `packsLeft` is of those set aside, as far as the stock goes, or undefined if none were.
  */
 export function claimOf(product, qty, offers, section) {
   const none = (state) => ({ state, packs: 0, limit: 0, mixed: qty > 0, allQty: qty });
@@ -39,5 +40,7 @@ export function claimOf(product, qty, offers, section) {
   const packs = qty && Math.ceil(sumOf(parts.filter(atOneRupee), 'qty') / packSize);
   const mixed = !parts.every(atOneRupee);
   const allQty = mixed ? qty : Math.max(qty, (allowed === Infinity ? 1 : limit) * packSize);
-  return { state: qty > 0 ? 'in_cart' : 'open', packs, limit, mixed, allQty };
+  const setAside = section.packsLeft?.[product.id];
+  const packsLeft = setAside && Math.min(setAside, inStock);
+  return { state: qty > 0 ? 'in_cart' : 'open', packs, limit, mixed, allQty, packsLeft };
 }

@@ -26,6 +26,12 @@ const CASES = [
     { state: 'claimed', allQty: 0 },
   ],
   ['no packs left', { terms: { packsLeft: { pen: 0 } } }, { state: 'gone', allQty: 0 }],
+  ['packs set aside', { terms: { packsLeft: { pen: 30 } } }, { packsLeft: 30 }],
+  [
+    'more set aside than in stock',
+    { goods: { stock: 15 }, terms: { packsLeft: { pen: 30 } } },
+    { packsLeft: 1 },
+  ],
   ['no whole pack in stock', { goods: { stock: 9 } }, { state: 'gone' }],
   ['a usual price of ₹1', { goods: { unitPricePaise: 100 } }, { state: 'cheaper', allQty: 0 }],
   ['a cheaper offer', { others: [HALF_RUPEE] }, { state: 'cheaper', allQty: 0 }],

@@ -14,7 +14,9 @@ export function packDeal(product) {
 /** A one-rupee section's terms, in one sentence. */
 export function termsOf({ maxQtyPerOrder, maxPacksPerBuyer }) {
   const limits = [
-    maxQtyPerOrder && `${formatPacks(maxQtyPerOrder)} per order`,
+    maxQtyPerOrder &&
+      maxQtyPerOrder <= (maxPacksPerBuyer ?? Infinity) &&
+      `${formatPacks(maxQtyPerOrder)} per order`,
     maxPacksPerBuyer && `${formatPacks(maxPacksPerBuyer)} per buyer`,
   ].filter(Boolean);
   const limit = limits.length > 0 ? `, up to ${limits.join(' and ')}` : '';

@@ -66,7 +66,7 @@ export const OfferShelf = memo(function OfferShelf({ section, swipeable }) {
             {title}
           </Heading>
           <Text variant="small" tone="neutral">
-            {about}
+            {products.length > 0 ? about : 'Nothing is left here for you at the offer price'}
           </Text>
         </View>
         <Button

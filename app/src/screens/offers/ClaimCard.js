@@ -97,7 +97,7 @@ export const ClaimCard = memo(function ClaimCard({ product, section, phase }) {
         slab={onOffer ? undefined : line.slab}
         onOffer={onOffer}
         limit={claim.limit}
-        packsLeft={onOffer && phase === 'live' ? section.packsLeft[product.id] : undefined}
+        packsLeft={onOffer ? claim.packsLeft : undefined}
       />
       {claim.mixed && entry.lines.length > 0 && (
         <Text variant="caption" tone={held ? 'rupee' : 'neutral'} bold>
