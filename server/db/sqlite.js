@@ -1,13 +1,20 @@
 import { existsSync, mkdirSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import Database from 'better-sqlite3';
-import { CompiledQuery, Kysely, SqliteDialect, SqliteDriver } from 'kysely';
+import { CompiledQuery, Kysely, SqliteAdapter, SqliteDialect, SqliteDriver } from 'kysely';
 import { LRUCache } from 'lru-cache';
 
 /** SQLite would let every user read a file it makes. Its journals take the file's own mode. */
 function createPrivately(file) {
   mkdirSync(path.dirname(file), { recursive: true, mode: 0o700 });
   writeFileSync(file, '', { flag: 'a', mode: 0o600 });
+}
+
+/** Has migrations run in a transaction, so that one cut short leaves nothing behind. */
+class Adapter extends SqliteAdapter {
+  get supportsTransactionalDdl() {
+    return true;
+  }
 }
 
 /** A `standalone` database is whole in its one file, and can be read from a read-only disk. */
@@ -51,6 +58,10 @@ export function connectSqlite({ file, standalone = false, readonly = false }) {
   class Dialect extends SqliteDialect {
     createDriver() {
       return new Driver(config);
+    }
+
+    createAdapter() {
+      return new Adapter();
     }
   }
 

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { openDatabase } from '../db/connect.js';
+import { schemaVersion } from '../db/migrate.js';
 import { readDataSettings } from '../settings.js';
 import { actorsFor } from './support/actors.js';
 import { apiClient } from './support/client.js';
@@ -37,6 +38,21 @@ async function copyAs(version, env) {
   }).finally(() => old.destroy());
   return oldEnv;
 }
+
+test('a migration that fails part way leaves nothing behind, and can be run again', async () => {
+  const { storage } = readDataSettings(await newStorage(), { demo: true });
+  const old = await openDatabase(storage, '001-initial');
+  try {
+    // The name of an index that the next migration makes among its last steps.
+    await old.schema.createIndex('orders_invoiceNo').on('orders').column('id').execute();
+    await assert.rejects(openDatabase(storage), /already exists/);
+    await old.schema.dropIndex('orders_invoiceNo').execute();
+    await (await openDatabase(storage)).destroy();
+    assert.notEqual(await schemaVersion(old), '001-initial');
+  } finally {
+    await old.destroy();
+  }
+});
 
 test('a shop with the first schema opens whole, and its buyers and orders are found', async () => {
   const env = await newStorage();
