@@ -23,10 +23,13 @@ async function attempt(tx, jobs) {
     ...jobs.map(async ({ work }) => work({ ...tx, reserve })),
   ]);
   if (isRejected(marked)) throw marked.reason;
-  const failed = outcomes.find(isRejected);
-  if (!failed) return jobs.map((job, at) => () => job.resolve(outcomes[at].value));
-  await tx.db.executeQuery(UNDO).catch(() => Promise.reject(failed.reason));
-  return jobs.length > 1 ? oneByOne(tx, jobs) : [() => jobs[0].reject(failed.reason)];
+  const reasons = outcomes.filter(isRejected).map(({ reason }) => reason);
+  if (reasons.length === 0) return jobs.map((job, at) => () => job.resolve(outcomes[at].value));
+  // If the transaction is lost, everyone hears the database's reason, never one job's refusal.
+  await tx.db
+    .executeQuery(UNDO)
+    .catch((error) => Promise.reject(reasons.find(({ code }) => code) ?? error));
+  return jobs.length > 1 ? oneByOne(tx, jobs) : [() => jobs[0].reject(reasons[0])];
 }
 
 async function oneByOne(tx, jobs) {

@@ -2,7 +2,7 @@ import { Refusal, refusal } from '../refusal.js';
 
 const DISK_FULL = /^(SQLITE_FULL|ENOSPC|53100)$/;
 const DATABASE_LOST =
-  /^(SQLITE_(IOERR|BUSY|CANTOPEN|READONLY)|ECONN|EPIPE|ETIMEDOUT|ENOTFOUND|EAI_AGAIN|E(HOST|NET)UNREACH|08|25P03|25006|53|57|58)/;
+  /^(SQLITE_(IOERR|BUSY|CANTOPEN|READONLY)|ECONN|EPIPE|ETIMEDOUT|ENOTFOUND|EAI_AGAIN|E(HOST|NET)UNREACH|08|25P03|25006|40P01|53|57|58)/;
 // The PostgreSQL client gives these no code.
 const CONNECTION_LOST =
   /^(Connection terminated|Client has encountered a connection error|timeout exceeded)/;
