@@ -6,9 +6,9 @@ import { page } from '../http/schemas.js';
 import { invoiceCounter } from '../invoices/invoices.js';
 import { allOrders, orderCounter, readOrders, serialOf } from './records.js';
 
-const ORDER_NUMBER = /^(?:#? ?|(?:TW[- ]?)?(\d{4})[- ]|TW[- ]?(\d{4}))(\d{1,8})$/;
-const ORDER_MONTH = /^TW[- ]?(\d{4})-?$/;
-const INVOICE_NUMBER = /^(?:(?:TW\/)?(\d\d-\d\d)\/)?(\d{1,8})$/;
+// Each gives a period, where one is typed, and the digits after it.
+const ORDER_NUMBER = /^(?:#? ?|(?:TW[- ]?)?(\d{4})[- ]|TW[- ]?(\d{4}))(\d{0,8})$/;
+const INVOICE_NUMBER = /^(?:(?:TW\/)?(\d\d-\d\d)(?:\/|$))?(\d{0,8})$/;
 
 // SQLite has one thread, so other calls are let in between slices.
 const BUYERS_PER_SLICE = 200;
@@ -22,32 +22,39 @@ async function periodsOf(db, counterOf) {
   return (await counters.execute()).map(({ name }) => name.slice(prefix.length));
 }
 
-/** The last digits alone stand for that number in every month, and on an invoice in every year. */
+const ORDERS = { column: 'serial', width: 5, counterOf: orderCounter, valueOf: serialOf };
+const INVOICES = {
+  column: 'invoiceNo',
+  width: 6,
+  counterOf: invoiceCounter,
+  valueOf: invoiceNumber,
+};
+
+/** Digits alone stand for that number in every period. After a period they may also be its start. */
+async function* inSeries(db, { column, width, counterOf, valueOf }, period, digits) {
+  const periods = period ? [period] : await periodsOf(db, counterOf);
+  const wanted = periods.map((each) => valueOf(each, Number(digits)));
+  if (wanted.length > 0) yield serials(db).where(column, 'in', wanted);
+  if (!period) return;
+  const [first, last] = ['0', '9'].map((fill) =>
+    valueOf(period, Number(digits.padEnd(width, fill))),
+  );
+  yield serials(db).where(column, '>=', first).where(column, '<=', last);
+}
+
 async function* byNumber(db, typed) {
-  const [, month] = ORDER_MONTH.exec(typed) ?? [];
-  if (month) {
-    const [first, next] = [serialOf(month, 0), serialOf(Number(month) + 1, 0)];
-    yield serials(db).where('serial', '>', first).where('serial', '<', next);
-    return;
-  }
-  const [, apart, joined, order] = ORDER_NUMBER.exec(typed) ?? [];
-  if (order) {
-    const months = (apart ?? joined) ? [apart ?? joined] : await periodsOf(db, orderCounter);
-    const wanted = months.map((each) => serialOf(each, Number(order)));
-    if (wanted.length > 0) yield serials(db).where('serial', 'in', wanted);
-  }
-  const [, year, invoice] = INVOICE_NUMBER.exec(typed) ?? [];
-  if (invoice) {
-    const years = year ? [year] : await periodsOf(db, invoiceCounter);
-    const wanted = years.map((each) => invoiceNumber(each, Number(invoice)));
-    if (wanted.length > 0) yield serials(db).where('invoiceNo', 'in', wanted);
-  }
+  const order = ORDER_NUMBER.exec(typed);
+  if (order) yield* inSeries(db, ORDERS, order[1] ?? order[2], order[3]);
+  const invoice = INVOICE_NUMBER.exec(typed);
+  if (invoice) yield* inSeries(db, INVOICES, invoice[1], invoice[2]);
 }
 
 /** Part of a reference will do while it waits to be checked. */
 function* byReference(db, typed) {
   const referenced = serials(db).where('paymentReference', 'is not', null);
   yield referenced.where('awaitingCheck', '=', 0).where('paymentReference', '=', typed);
+  const recorded = db.selectFrom('payments').select('orderId').where('reference', '=', typed);
+  yield serials(db).where('id', 'in', recorded);
   yield referenced.where('awaitingCheck', '=', 1).where(contains(['paymentReference'], typed));
 }
 

@@ -23,10 +23,11 @@ test('an order is found by its number or invoice number, however it is typed', a
 
   for (const q of ['TW-2504-00001', ' tw-2504-1 ', '2504-00001', 'TW 2504 00001', 'TW250400001'])
     assert.deepEqual(await numbers(q), [april.number], q);
-  assert.deepEqual(await numbers('TW-2504'), [later.number, april.number]);
+  for (const q of ['TW-2504', 'TW-2504-', 'TW-2504-0000'])
+    assert.deepEqual(await numbers(q), [later.number, april.number], q);
   assert.deepEqual(await numbers('#1'), [april.number, march.number]);
   assert.deepEqual(await numbers('00001'), [later.number, april.number, march.number]);
-  for (const q of ['TW/25-26/000001', 'tw/25-26/1', '25-26/000001'])
+  for (const q of ['TW/25-26/000001', 'tw/25-26/1', '25-26/000001', 'TW/25-26', 'TW/25-26/00'])
     assert.deepEqual(await numbers(q), [later.number], q);
   assert.deepEqual(await numbers('TW-2504-00003'), []);
 });
@@ -36,8 +37,8 @@ test('a payment reference is found whole, or in part while it waits to be checke
   await recordReference(shop, order.id, 'UTR 4821X');
   assert.deepEqual(await numbers('821x'), [order.number]);
   assert.deepEqual(await numbers('4_21'), []);
-  await pay(order, { reference: 'UTR 4821X' });
-  assert.deepEqual(await numbers('utr 4821x'), [order.number]);
+  await pay(order, { reference: 'NEFT77' });
+  for (const q of ['utr 4821x', 'neft77']) assert.deepEqual(await numbers(q), [order.number], q);
 });
 
 test("a buyer's orders are found by any part of the name, also after it changes", async () => {

@@ -13,6 +13,8 @@ export async function up({ schema }) {
   const steps = [
     schema.dropIndex('orders_serial_number_businessName_invoiceNo_paymentReference'),
     schema.dropIndex('orders_userId_serial'),
+    schema.dropIndex('payments_userId_reference'),
+    index('payments', 'reference', 'userId'),
     index('users', 'revision', 'id'),
     index('orders', 'serial'),
     index('orders', 'userId', 'serial', 'businessName'),
