@@ -10,7 +10,7 @@ import { Picture } from '../Picture';
 import { Tag } from '../Tag';
 import { Touchable } from '../Touchable';
 import { Byline, OfferTag, PriceAndStock, ShortName, Terms } from './ProductParts';
-import { QuantityNote } from './QuantityNote';
+import { CartNote } from './QuantityNote';
 import { QuantityStepper } from './QuantityStepper';
 
 // Apart from the stepper, so that a change of quantity redraws it only on reaching another slab.
@@ -33,7 +33,7 @@ const Face = memo(function Face({ product, offers, slab, showSku }) {
 
 /** `Extra` is a component that takes `product`, for one more line such as "Last time: 12 packs". */
 export const ProductCard = memo(function ProductCard({ product, showSku, Extra, style }) {
-  const { offers, entry, qty, slab, stepper } = useCartLine(product);
+  const { offers, qty, slab, stepper } = useCartLine(product);
   return (
     <View
       testID={`product-${product.id}`}
@@ -41,7 +41,7 @@ export const ProductCard = memo(function ProductCard({ product, showSku, Extra, 
     >
       <Face product={product} offers={offers} slab={slab} showSku={showSku} />
       <QuantityStepper {...stepper} />
-      <QuantityNote entry={entry} />
+      <CartNote productId={product.id} />
       {Extra && <Extra product={product} />}
       {qty > 0 && (
         <Tag

@@ -8,7 +8,7 @@ import { BrandLink } from '../brand/BrandLink';
 import { Picture } from '../Picture';
 import { Touchable } from '../Touchable';
 import { Byline, OfferTag, PriceAndStock, ShortName, Terms } from './ProductParts';
-import { QuantityNote } from './QuantityNote';
+import { CartNote } from './QuantityNote';
 import { QuantityStepper } from './QuantityStepper';
 
 const Face = memo(function Face({ product, offers, slab, showSku }) {
@@ -40,7 +40,7 @@ const Face = memo(function Face({ product, offers, slab, showSku }) {
 
 /** The dense form of ProductCard, with the same props. */
 export const ProductRow = memo(function ProductRow({ product, showSku, Extra, style }) {
-  const { offers, entry, slab, stepper } = useCartLine(product);
+  const { offers, slab, stepper } = useCartLine(product);
   return (
     <View testID={`product-${product.id}`} style={[layout.bar, styles.row, style]}>
       <View style={styles.columns}>
@@ -50,7 +50,7 @@ export const ProductRow = memo(function ProductRow({ product, showSku, Extra, st
           <QuantityStepper {...stepper} />
         </View>
       </View>
-      <QuantityNote entry={entry} inline />
+      <CartNote productId={product.id} inline />
       {Extra && <Extra product={product} />}
     </View>
   );

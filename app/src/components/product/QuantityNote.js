@@ -1,9 +1,12 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { atOneRupee } from '#rules/claims.js';
 import { formatCount, formatRupees, sumOf } from '#rules/money.js';
 import { priceParts } from '#rules/offers.js';
 import { formatParts, formatQty, nextSlab } from '#rules/quantities.js';
 import { slabFor } from '#rules/products.js';
+import { useSelectorAfterPaint } from '../../hooks/useSelectorAfterPaint';
+import { selectCartEntry } from '../../store/cartSelectors';
 import { space } from '../../styles/theme';
 import { offerTone } from '../../utils/prices';
 import { Text } from '../Text';
@@ -55,6 +58,12 @@ export function QuantityNote({ entry, inline }) {
     </View>
   );
 }
+
+/** The note for what the cart holds. It makes its card taller, so it follows the stepper's paint. */
+export const CartNote = memo(function CartNote({ productId, inline }) {
+  const entry = useSelectorAfterPaint((state) => selectCartEntry(state, productId));
+  return <QuantityNote entry={entry} inline={inline} />;
+});
 
 const styles = StyleSheet.create({
   note: { rowGap: 2 },
