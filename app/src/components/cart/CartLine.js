@@ -9,7 +9,7 @@ import { dismissNotices, setQuantity } from '../../store/cartActions';
 import { colors, layout, space } from '../../styles/theme';
 import { IconButton } from '../Button';
 import { Notice } from '../Notice';
-import { Picture } from '../Picture';
+import { ProductLabel } from '../product/ProductLabel';
 import { OfferTag } from '../product/ProductParts';
 import { NextSlabHint } from '../product/QuantityNote';
 import { QuantityStepper } from '../product/QuantityStepper';
@@ -45,15 +45,7 @@ const Title = memo(function Title({ product }) {
         onPress={() => go.to('Product', { productId: product.id })}
         style={[layout.row, layout.fill]}
       >
-        <Picture url={product.images[0]} size={44} />
-        <View style={layout.fill}>
-          <Text variant="label" numberOfLines={2}>
-            {product.name}
-          </Text>
-          <Text variant="caption" tone="muted">
-            {product.sku} · GST {product.gstRatePct}%
-          </Text>
-        </View>
+        <ProductLabel product={product} caption={`${product.sku} · GST ${product.gstRatePct}%`} />
       </Touchable>
       <IconButton
         icon="trash-outline"

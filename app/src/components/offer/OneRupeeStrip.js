@@ -10,7 +10,7 @@ import { setQuantity } from '../../store/cartActions';
 import { selectOneRupeeSaving, selectUnclaimed } from '../../store/claims';
 import { layout, radius, space, tones } from '../../styles/theme';
 import { Button } from '../Button';
-import { Picture } from '../Picture';
+import { ProductLabel } from '../product/ProductLabel';
 import { Heading, Text } from '../Text';
 import { packDeal, SECURED_WHEN_ORDERED } from './claimWords';
 
@@ -22,15 +22,7 @@ const Unclaimed = memo(function Unclaimed({ product }) {
   return (
     <View style={[layout.card, styles.item]}>
       <View style={layout.row}>
-        <Picture url={product.images[0]} size={44} />
-        <View style={layout.fill}>
-          <Text variant="label" numberOfLines={2}>
-            {product.name}
-          </Text>
-          <Text variant="caption" tone="muted">
-            {packDeal(product)}
-          </Text>
-        </View>
+        <ProductLabel product={product} caption={packDeal(product)} />
       </View>
       <View style={layout.spread}>
         <Text variant="label" tone="success" style={layout.fill}>
