@@ -15,9 +15,10 @@ import {
 } from '../http/schemas.js';
 import { priceListLinks, priceListLinksSchema } from '../price-lists/links.js';
 import { found } from '../refusal.js';
+import { listProducts } from './browsing.js';
 import { catalogueChanges } from './changes.js';
 import { productListJson } from './list-json.js';
-import { allBrands, allCategories, brandWithCount, listProducts } from './listing.js';
+import { allBrands, allCategories, brandWithCount } from './listing.js';
 import {
   categorySchema,
   changesSchema,

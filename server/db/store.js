@@ -1,5 +1,5 @@
-// Every write goes through here. Writes run one after another, across all processes, because each
-// transaction first raises the `revision` counter and so holds its row. Writes that are waiting
+// Every write goes through here. Transactions run one after another, across all processes, because
+// each first raises the `revision` counter and so holds its row. Writes that are waiting
 // share a transaction, so that one sync to disk serves them all.
 import { runBatch } from './batch.js';
 import { inPipeline } from './pipeline.js';
