@@ -108,7 +108,9 @@ test('an offer lost during checkout holds the order until its line has been show
   await app.screenshot('checkout-price-moved');
   assert.ok(await app.button('Place order').isDisabled());
   await app.button('Show me').click();
-  await app.within(`order-line-${gel.id}`).see('The offer has ended or run out');
+  await app
+    .within(`order-line-${gel.id}`)
+    .see('The offer has ended, run out or reached your limit');
   assert.equal((await placeOrder({ app, buyer })).subtotalPaise, 2000_00);
 });
 

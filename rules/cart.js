@@ -24,7 +24,7 @@ function priceNotice(product, seen, offers) {
     list.length > 1 ? formatParts(list) : `${formatRupees(list[0].unitPricePaise)} each`;
   return {
     code: ended ? 'offer_ended' : 'price_changed',
-    message: `${ended ? 'The offer has ended or run out' : 'The price has changed'}: was ${words(seen)}, now ${words(parts)}.`,
+    message: `${ended ? 'The offer has ended, run out or reached your limit' : 'The price has changed'}: was ${words(seen)}, now ${words(parts)}.`,
     productId: product.id,
   };
 }

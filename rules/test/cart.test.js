@@ -54,7 +54,8 @@ test("an ended offer's notice outlasts an edit, until it is dismissed", () => {
     {
       code: 'offer_ended',
       productId: 'pen',
-      message: 'The offer has ended or run out: was ₹1.00 each, now ₹10.00 each.',
+      message:
+        'The offer has ended, run out or reached your limit: was ₹1.00 each, now ₹10.00 each.',
     },
   ]);
   assert.deepEqual([repriced.lines[0].qty, repriced.violations[0].fixQty], [10, 20]);
