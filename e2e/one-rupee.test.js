@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { afterEach, test } from 'node:test';
 import { DAY, formatDateTime, HOUR, iso } from '#rules/time.js';
 import { readPageTexts } from '../server/pdf/read-text.js';
-import { startBrowserShop } from './support/harness.js';
+import { PHONE, startBrowserShop, WIDE } from './support/harness.js';
 import { addRupeePen, endSections, wordsIn } from './support/offers.js';
 
 const { shop, openApp } = await startBrowserShop();
@@ -290,6 +290,24 @@ test('the cart shows the saving and offers what is unclaimed', async () => {
   await claim(strip, spare);
   await app.within(`cart-line-${spare.id}`).see('10 × ₹1.00');
   await strip.see('₹1 packs save you ₹150');
+});
+
+test('the saving stays in view in a long cart, and in the cart beside a list', async () => {
+  const pen = await addRupeePen(shop, 'Saver Pen');
+  await shop.addSection([pen]);
+  const lines = [[pen, 10]];
+  for (let n = 1; n <= 12; n++) lines.push([await shop.addProduct({ name: `Ledger ${n}` }), 2]);
+  const buyer = await shop.addBuyer();
+  await buyer.fill(lines);
+  for (const [link, viewport] of [
+    ['cart', PHONE],
+    ['', WIDE],
+  ]) {
+    const app = await openApp({ as: buyer, link, viewport });
+    const { y, height } = await app.text('₹75 saved').boundingBox();
+    assert.ok(y + height <= viewport.height, `at ${y} in a window of ${viewport.height}`);
+    await app.screenshot(`cart-saving-${viewport.width}`);
+  }
 });
 
 test('the ₹1 mark follows the product', async () => {

@@ -1,10 +1,10 @@
 import { Keyboard, StyleSheet, View } from 'react-native';
-import { formatRupees } from '#rules/money.js';
+import { formatRupees, formatRupeesShort } from '#rules/money.js';
 import { useGo } from '../../hooks/useGo';
 import { useOnline } from '../../hooks/useOnline';
 import { useSelectorAfterPaint } from '../../hooks/useSelectorAfterPaint';
 import { selectCart } from '../../store/cartSelectors';
-import { layout, size } from '../../styles/theme';
+import { layout, size, space } from '../../styles/theme';
 import { countOf } from '../../utils/text';
 import { Button } from '../Button';
 import { Notice } from '../Notice';
@@ -23,11 +23,12 @@ function LinesToCheck({ problems, tone, words, onShow }) {
   );
 }
 
-/** The grand total, what stands in the way of ordering, and the Checkout button. */
+/** The grand total and saving, what stands in the way of ordering, and the Checkout button. */
 export function CheckoutBar({ onShowProduct, onShowSummary }) {
   const go = useGo();
   const online = useOnline();
-  const { subtotalPaise, totalPaise, violations, notices } = useSelectorAfterPaint(selectCart);
+  const { subtotalPaise, totalPaise, savedPaise, violations, notices } =
+    useSelectorAfterPaint(selectCart);
   const broken = violations.filter(({ productId }) => productId);
   const minimum = violations.find(({ code }) => code === 'minimum_order');
   const checkout = () => {
@@ -55,7 +56,14 @@ export function CheckoutBar({ onShowProduct, onShowSummary }) {
       <CartProgress subtotalPaise={subtotalPaise} problem={minimum?.message} />
       <View style={layout.spread}>
         <Touchable onPress={onShowSummary} style={styles.total}>
-          <Text variant="title">{formatRupees(totalPaise)}</Text>
+          <View style={styles.amounts}>
+            <Text variant="title">{formatRupees(totalPaise)}</Text>
+            {savedPaise > 0 && (
+              <Text variant="caption" tone="success" bold>
+                {formatRupeesShort(savedPaise)} saved
+              </Text>
+            )}
+          </View>
           <Text variant="caption" tone="action">
             See GST and delivery
           </Text>
@@ -73,5 +81,6 @@ export function CheckoutBar({ onShowProduct, onShowSummary }) {
 
 const styles = StyleSheet.create({
   total: { minHeight: size.target, flexShrink: 1 },
+  amounts: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: space.sm },
   checkout: { minWidth: 148 },
 });
