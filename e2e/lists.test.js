@@ -57,6 +57,7 @@ test("a card's price and margin follow the slab in force, and its stepper stays 
   const place = await stepper.boundingBox();
   await card.button(`More of ${first.name}`).click();
   await card.see('30+ price: ₹8.50 each');
+  await card.see(/^30$/);
   assert.match(await wordsIn(card), /Item 00 ₹8\.50 In stock MRP ₹20 · 49% margin/);
   assert.deepEqual(await stepper.boundingBox(), place);
 

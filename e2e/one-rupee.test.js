@@ -80,9 +80,11 @@ test('one tap claims a pack and another gives it back', async () => {
 
   await claim(app, pen);
   await cardOf(app, pen).see('In your cart');
+  await cardOf(app, pen).see(/^10$/);
   await app.see('You save ₹75');
   await app.see('Add ₹990 to reach the ₹1,000 minimum');
   await app.button('In your cart. Tap to give back Glide Pen').click();
+  await cardOf(app, pen).gone(/^10$/);
   await app.see('Nothing claimed yet');
   await app.button('Claim Glide Pen').waitFor();
 });

@@ -1,14 +1,13 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { formatCount } from '#rules/money.js';
 import { useCartLine } from '../../hooks/useCartLine';
 import { useGo } from '../../hooks/useGo';
 import { colors, layout, space } from '../../styles/theme';
 import { shownOffer } from '../../utils/prices';
 import { BrandLink } from '../brand/BrandLink';
 import { Picture } from '../Picture';
-import { Tag } from '../Tag';
 import { Touchable } from '../Touchable';
+import { CartCount } from './CartCount';
 import { Byline, OfferTag, PriceAndStock, ShortName, Terms } from './ProductParts';
 import { CartNote } from './QuantityNote';
 import { QuantityStepper } from './QuantityStepper';
@@ -43,15 +42,7 @@ export const ProductCard = memo(function ProductCard({ product, showSku, Extra, 
       <QuantityStepper {...stepper} />
       <CartNote productId={product.id} />
       {Extra && <Extra product={product} />}
-      {qty > 0 && (
-        <Tag
-          label={formatCount(qty)}
-          icon="cart"
-          tone="action"
-          solid
-          style={[styles.count, !showSku && styles.countUnderBrand]}
-        />
-      )}
+      <CartCount productId={product.id} tone="action" style={!showSku && styles.countUnderBrand} />
     </View>
   );
 });
@@ -63,6 +54,5 @@ const styles = StyleSheet.create({
   name: { minHeight: 38 },
   price: { marginVertical: 2 },
   offer: { position: 'absolute', top: 80, left: space.xs },
-  count: { position: 'absolute', top: space.md, right: space.md, pointerEvents: 'none' },
   countUnderBrand: { top: space.xxl },
 });

@@ -1,10 +1,11 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { claimOf, packSavingPaise } from '#rules/claims.js';
-import { formatCount, formatRupees, formatRupeesShort } from '#rules/money.js';
+import { formatRupees, formatRupeesShort } from '#rules/money.js';
 import { formatPacks, formatParts } from '#rules/quantities.js';
 import { packDeal } from '../../components/offer/claimWords';
 import { Picture } from '../../components/Picture';
+import { CartCount } from '../../components/product/CartCount';
 import { Byline, Price, ShortName, Terms } from '../../components/product/ProductParts';
 import { Tag } from '../../components/Tag';
 import { Text } from '../../components/Text';
@@ -110,7 +111,7 @@ export const ClaimCard = memo(function ClaimCard({ product, section, phase }) {
         </Text>
       )}
       <ClaimControl product={product} claim={claim} line={line} />
-      {held && <Tag label={formatCount(qty)} icon="cart" tone="rupee" solid style={styles.count} />}
+      {onOffer && phase === 'live' && <CartCount productId={product.id} tone="rupee" />}
     </View>
   );
 });
@@ -124,5 +125,4 @@ const styles = StyleSheet.create({
   name: { flexGrow: 1 },
   usual: { fontWeight: '400' },
   left: { alignSelf: 'flex-start', marginTop: space.xs },
-  count: { position: 'absolute', top: space.md, right: space.md, pointerEvents: 'none' },
 });
